@@ -8,7 +8,8 @@ const LAYER_ROWS = [
   ['hooks'],
   ['store', 'constants'],
   ['workflows'],
-  ['db', 'device', 'lib'],
+  ['db', 'lib'],
+  ['device'],
   ['planner'],
   ['model'],
 ];

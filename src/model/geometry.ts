@@ -22,3 +22,8 @@ export function getArea(size: Size): number {
 export function getShortestSide(size: Size): number {
   return Math.min(size.length, size.width ?? size.length);
 }
+
+/** Identifies a piece within its layout. */
+export function getRectangleKey({ x, y, length, width }: Size & Pick<Rectangle, 'x' | 'y'>): string {
+  return `${x},${y},${length},${width ?? 1}`;
+}
