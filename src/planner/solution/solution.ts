@@ -1,0 +1,64 @@
+import type { Problem } from '../problem/problem';
+import { sortInSlices } from '../task/sort-in-slices';
+import type { Task, WorkMeter } from '../task/work-meter';
+import { listItems, type Pattern } from './cut-tree';
+import { buildLayout, type Layout } from './layout';
+import type { CompareScores } from './ranking';
+import { addScore, createEmptyScore, type Score, scoreLayout } from './score';
+
+/** One pattern, cut `count` times. */
+export interface PatternRun {
+  pattern: Pattern;
+  layout: Layout;
+  score: Score;
+  count: number;
+}
+
+export interface Solution {
+  /** In sawing order: offcuts, then new stock, each from the fullest. */
+  runs: PatternRun[];
+  score: Score;
+}
+
+function compareRuns({ score: first }: PatternRun, { score: second }: PatternRun): number {
+  return first.newCount - second.newCount || second.partArea - first.partArea;
+}
+
+/** Patterns that cut the same items from the same bin are all replaced by the best of them, by `compare`. */
+export function* createSolution(
+  problem: Problem,
+  patterns: readonly Pattern[],
+  compare: CompareScores,
+  meter: WorkMeter,
+): Task<Solution> {
+  const runsByContent = new Map<string, PatternRun>();
+  for (const pattern of patterns) {
+    const itemIndexes = Int32Array.from(listItems(pattern.root)).sort();
+    if (meter.spend(80 + 6 * itemIndexes.length)) yield;
+    const content = `${pattern.binIndex}:${itemIndexes.join()}`;
+    let run = runsByContent.get(content);
+    if (run?.pattern !== pattern) {
+      const layout = yield* buildLayout(problem, pattern, meter);
+      const score = yield* scoreLayout(problem, pattern.binIndex, layout, meter);
+      if (!run || compare(score, run.score) < 0) run = { pattern, layout, score, count: run?.count ?? 0 };
+    }
+    run.count++;
+    runsByContent.set(content, run);
+  }
+
+  const runs = yield* sortInSlices([...runsByContent.values()], compareRuns, meter);
+  const score = createEmptyScore();
+  for (const run of runs) {
+    addScore(score, run.score, run.count);
+    if (meter.spend(20)) yield;
+  }
+  return { runs, score };
+}
+
+export function listPatterns(solution: Solution): Pattern[] {
+  const patterns: Pattern[] = [];
+  for (const { pattern, count } of solution.runs) {
+    for (let copy = 0; copy < count; copy++) patterns.push(pattern);
+  }
+  return patterns;
+}
