@@ -2,6 +2,7 @@ import type { AuditEvent } from '@/model/audit';
 import type { OutboxMessage } from '@/model/feedback';
 import type { Part } from '@/model/project';
 import type { Settings } from '@/model/settings';
+import type { StockItem } from '@/model/stock';
 import type { CollectionRows } from '@/model/workshop-data';
 
 export interface TableRows extends CollectionRows {
@@ -38,6 +39,8 @@ export interface AuditPageRequest {
 export interface Queries {
   /** The first matching part of each project. `searchText` is already folded. */
   searchPartLabels(searchText: string): Promise<Pick<Part, 'projectId' | 'label'>[]>;
+  /** The stock batches with a piece that matches `filter`, the most recently added first. */
+  listNewestBatchIds(filter: Filter<StockItem>, limit: number): Promise<string[]>;
   /** Newest first. */
   listAuditPage(request: AuditPageRequest): Promise<AuditEvent[]>;
   countAuditEventsAfter(timestamp: string, limit: number): Promise<number>;

@@ -1,12 +1,11 @@
 import type { SqlConnection } from '@/device/device';
-import type { AuditEvent } from '@/model/audit';
 
 import type { Queries } from './repository';
 import { selectJson, selectValue } from './sql';
-import type { SqliteTable } from './sqlite-table';
+import type { SqliteTableSet } from './sqlite-table';
 
 // Searches use instr, not LIKE, so that % and _ are ordinary characters.
-export function createSqliteQueries(connection: SqlConnection, auditTable: SqliteTable<AuditEvent>): Queries {
+export function createSqliteQueries(connection: SqlConnection, { audit, stock }: SqliteTableSet): Queries {
   return {
     searchPartLabels: (searchText) =>
       selectJson(
@@ -17,9 +16,19 @@ export function createSqliteQueries(connection: SqlConnection, auditTable: Sqlit
         [searchText],
       ),
 
+    listNewestBatchIds(filter, limit) {
+      const { sql, parameters } = stock.buildCondition(filter);
+      return selectJson(
+        connection,
+        `SELECT json_group_array(batchId) AS value FROM (
+           SELECT batchId FROM stock WHERE ${sql} GROUP BY batchId ORDER BY min(rowid) DESC LIMIT ?)`,
+        [...parameters, limit],
+      );
+    },
+
     listAuditPage({ searchText, filter, offset, limit }) {
-      const { sql, parameters } = auditTable.buildCondition(filter);
-      return auditTable.selectRows(
+      const { sql, parameters } = audit.buildCondition(filter);
+      return audit.selectRows(
         `WHERE ${sql} AND instr(searchText, ?) > 0 ORDER BY at DESC, sequence DESC LIMIT ? OFFSET ?`,
         [...parameters, searchText, limit, offset],
       );

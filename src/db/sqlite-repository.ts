@@ -3,11 +3,9 @@ import type { SqlConnection } from '@/device/device';
 import type { ChangeListener, Repository, TableName, TableRows, Tables } from './repository';
 import { runTransaction } from './sql';
 import { createSqliteQueries } from './sqlite-queries';
-import { SqliteTable } from './sqlite-table';
+import { SqliteTable, type SqliteTableSet } from './sqlite-table';
 import type { TableDefinitions } from './table-definition';
 import { createTaskQueue } from './task-queue';
-
-type SqliteTableSet = { [Name in TableName]: SqliteTable<TableRows[Name]> };
 
 /**
  * All access goes through one queue on one connection. expo-sqlite's own transactions either include unrelated
@@ -24,7 +22,7 @@ export function createSqliteRepository(connection: SqlConnection, definitions: T
 
   const tableNames = Object.keys(definitions) as TableName[];
   const tableSet = Object.fromEntries<unknown>(tableNames.map((name) => [name, createTable(name)])) as SqliteTableSet;
-  const tables: Tables = { ...tableSet, queries: createSqliteQueries(connection, tableSet.audit) };
+  const tables: Tables = { ...tableSet, queries: createSqliteQueries(connection, tableSet) };
 
   return {
     read: (work) => enqueue(() => work(tables)),

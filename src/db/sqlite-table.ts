@@ -1,11 +1,13 @@
 import type { SqlConnection, SqlValue } from '@/device/device';
 import { foldText } from '@/model/fold-text';
 
-import type { Filter, Table, TableName } from './repository';
+import type { Filter, Table, TableName, TableRows } from './repository';
 import { selectJson, selectValue } from './sql';
 import type { ColumnType, TableDefinition } from './table-definition';
 
 const BATCH_ROW_COUNT = 500;
+
+export type SqliteTableSet = { [Name in TableName]: SqliteTable<TableRows[Name]> };
 
 interface Condition {
   sql: string;

@@ -1,3 +1,5 @@
+import type { StockKind } from './enums';
+
 /** Length follows the grain, so the two sides are never sorted. `width` is null for linear stock. */
 export interface Size {
   length: number;
@@ -26,4 +28,12 @@ export function getShortestSide(size: Size): number {
 /** Identifies a piece within its layout. */
 export function getRectangleKey({ x, y, length, width }: Size & Pick<Rectangle, 'x' | 'y'>): string {
   return `${x},${y},${length},${width ?? 1}`;
+}
+
+export function isSizeOfKind(size: Size, kind: StockKind): boolean {
+  return (size.width === null) === (kind === 'linear');
+}
+
+export function assertSizeMatchesKind(size: Size, kind: StockKind): void {
+  if (!isSizeOfKind(size, kind)) throw new Error(`width ${size.width} is invalid for kind "${kind}"`);
 }

@@ -1,9 +1,12 @@
-/** Returns `record` with `changes` and an `updatedAt` later than its last, even where the clock was set back. */
+/** Returns `now`, or the instant after `previous` where the clock was set back. */
+export function getTimestampAfter(previous: string, now: string): string {
+  return now > previous ? now : new Date(Date.parse(previous) + 1).toISOString();
+}
+
 export function updateRecord<Row extends { updatedAt: string }>(
   record: Row,
   changes: Partial<NoInfer<Row>>,
   now: string,
 ): Row {
-  const updatedAt = now > record.updatedAt ? now : new Date(Date.parse(record.updatedAt) + 1).toISOString();
-  return { ...record, ...changes, updatedAt };
+  return { ...record, ...changes, updatedAt: getTimestampAfter(record.updatedAt, now) };
 }

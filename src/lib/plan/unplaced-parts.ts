@@ -1,0 +1,46 @@
+import { groupBy, indexById } from '@/model/collections';
+import type { UnplacedReason } from '@/model/enums';
+import { requireValue } from '@/model/errors';
+import type { MaterialInput } from '@/model/material';
+import type { Plan, SnapshotPart, UnplacedPart } from '@/model/plan';
+import type { ClosestStock } from '@/planner/explain-unplaced';
+
+import { formatLength, formatSize } from '../length/format-length';
+
+/** All unplaced instances of one part. */
+export interface UnplacedGroup {
+  part: SnapshotPart;
+  count: number;
+  reason: UnplacedReason;
+}
+
+export function groupUnplacedParts(plan: Plan, unplaced: UnplacedPart[]): UnplacedGroup[] {
+  const partById = indexById(plan.snapshot.parts);
+  return [...groupBy(unplaced, (entry) => entry.partId)].map(([partId, entries]) => ({
+    part: requireValue(partById.get(partId), `snapshot part ${partId}`),
+    count: entries.length,
+    reason: entries[0].reason,
+  }));
+}
+
+function describeShortfall({ stock, shortfall, appliedTrim }: ClosestStock, { unit }: MaterialInput): string {
+  const excesses = [
+    shortfall.length > 0 && `${formatLength(shortfall.length, unit)} too long`,
+    shortfall.width > 0 && `${formatLength(shortfall.width, unit)} too wide`,
+  ];
+  const side = shortfall.width > 0 ? 'edge' : 'end';
+  const trimClause = appliedTrim > 0 ? ` once ${formatLength(appliedTrim, unit)} is trimmed from each ${side}` : '';
+  return `${excesses.filter(Boolean).join(' and ')} for ${formatSize(stock, unit)}${trimClause}.`;
+}
+
+export function describeUnplacedGroup(
+  { part, count, reason }: UnplacedGroup,
+  closestStock: ClosestStock | null,
+  material: MaterialInput,
+): string {
+  if (reason === 'no_stock') return `No ${material.name} is recorded in your inventory.`;
+  if (closestStock === null) return `All of your ${material.name} is reserved or used up.`;
+  if (reason === 'not_enough_stock') return `The stock ran out after ${part.quantity - count} of ${part.quantity}.`;
+  const shortfall = describeShortfall(closestStock, material);
+  return reason === 'grain_conflict' ? `${shortfall} It fits if grain is unlocked.` : shortfall;
+}
