@@ -49,6 +49,8 @@ export interface PdfDocument {
   html: string;
   /** In points. */
   pageSize: { width: number; height: number };
+  /** The page margin that `html` also sets in CSS, which iOS ignores. */
+  margin: number;
 }
 
 /** A cancelled share resolves like a successful one, so callers cannot tell whether the file was saved. */

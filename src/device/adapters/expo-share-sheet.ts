@@ -19,8 +19,9 @@ export const expoShareSheet: ShareSheet = {
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 
-  async sharePdf(fileName, { html, pageSize }) {
-    const printed = await printToFileAsync({ html, ...pageSize });
+  async sharePdf(fileName, { html, pageSize, margin }) {
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const printed = await printToFileAsync({ html, ...pageSize, margins });
     // expo-print names its file with a UUID.
     const file = getExportFile(fileName);
     await new File(printed.uri).move(file, { overwrite: true });

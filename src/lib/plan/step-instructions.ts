@@ -79,3 +79,19 @@ export function buildStepInstructions(view: LayoutView): StepInstruction[] {
     };
   });
 }
+
+/** The finished pieces of a step; those that are cut again later are left out. */
+export function describeResults(results: ResultingPiece[]): string {
+  return results
+    .filter(({ type }) => type === 'part' || type === 'keepable')
+    .map(({ type, name, size }) => (type === 'part' ? name : `leftover ${size}`))
+    .join(', ');
+}
+
+/** For a group of identical layouts: which steps cut the others. */
+export function describeRepeats([, ...others]: LayoutView[]): string | null {
+  const steps = others.flatMap((view) => view.steps);
+  if (steps.length === 0) return null;
+  const [first, last] = [steps[0].order, steps[steps.length - 1].order];
+  return first === last ? `Step ${first} repeats this cut` : `Steps ${first} to ${last} repeat these cuts`;
+}

@@ -30,7 +30,7 @@ export async function listLatestCandidates(reader: Reader, projectId: string): P
 
 /** A plan that was ever chosen stays, because History opens it. */
 export async function deleteUnchosenPlans(transaction: Transaction, project: Project): Promise<void> {
-  const planIds = await transaction.plans.listDistinct('id', { projectId: project.id });
+  const planIds = await transaction.plans.listIds({ projectId: project.id });
   const chosenIds = new Set([
     project.chosenPlanId,
     ...(await transaction.audit.listDistinct('entityId', { entityId: planIds })),
