@@ -18,6 +18,7 @@ export interface Table<Row> {
   find(id: string): Promise<Row | null>;
   /** Ordered by the table's sort field, if it has one, then by insertion. */
   list(filter?: Filter<Row>): Promise<Row[]>;
+  listIds(filter?: Filter<Row>): Promise<string[]>;
   listDistinct<Field extends keyof Row & string>(field: Field, filter?: Filter<Row>): Promise<Row[Field][]>;
   count(filter?: Filter<Row>): Promise<number>;
   /** Reads the whole table in insertion order, a batch at a time. */

@@ -44,6 +44,10 @@ export class SqliteTable<Row extends { id: string }> implements Table<Row> {
     return this.selectRows(`WHERE ${sql} ORDER BY ${order}`, parameters);
   }
 
+  listIds(filter: Filter<Row> = {}): Promise<string[]> {
+    return this.listDistinct('id', filter);
+  }
+
   listDistinct<Field extends keyof Row & string>(field: Field, filter: Filter<Row> = {}): Promise<Row[Field][]> {
     const { sql, parameters } = this.buildCondition(filter);
     const value = buildReadExpression(field, this.definition.columns[field]);

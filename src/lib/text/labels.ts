@@ -1,9 +1,10 @@
 import type { StockKind, Strategy, Unit, UnplacedReason } from '@/model/enums';
+import { MAX_BACKUP_BYTES } from '@/model/limits';
 import type { StockItem } from '@/model/stock';
 import type { CollectionName } from '@/model/workshop-data';
 
 import { formatSize } from '../length/format-length';
-import { STOCK_NOUNS } from './phrases';
+import { formatByteCount, STOCK_NOUNS } from './phrases';
 
 export const KIND_LABELS: Record<StockKind, string> = { sheet: 'Sheet', linear: 'Linear' };
 
@@ -42,3 +43,22 @@ export const COLLECTION_LABELS: [CollectionName, string][] = [
 export function describeStockPiece(piece: Pick<StockItem, 'length' | 'width' | 'code'>, unit: Unit): string {
   return piece.code ? `${piece.code} (${formatSize(piece, unit)})` : formatSize(piece, unit);
 }
+
+export const BACKUP_REFUSALS = {
+  damaged: {
+    title: 'Backup is damaged or altered',
+    advice: 'Its contents no longer match its checksum. Try another copy of the file.',
+  },
+  not_a_backup: {
+    title: 'This file is not a Sawrack backup',
+    advice: 'Pick a file named like “Sawrack backup … .json”.',
+  },
+  newer_version: {
+    title: 'This backup is from a newer Sawrack',
+    advice: 'Update the app, then import the file again.',
+  },
+  too_large: {
+    title: 'This file is too large',
+    advice: `A backup can be at most ${formatByteCount(MAX_BACKUP_BYTES)}.`,
+  },
+};
