@@ -2,16 +2,7 @@ import { z } from 'zod';
 
 import { sumBy } from './collections';
 import { STOCK_KINDS } from './enums';
-import {
-  countSchema,
-  idSchema,
-  nameSchema,
-  notesSchema,
-  quantitySchema,
-  shortTextSchema,
-  sizeFields,
-  timestampSchema,
-} from './fields';
+import { countSchema, idSchema, nameSchema, notesSchema, quantitySchema, sizeFields, timestampSchema } from './fields';
 
 export const projectInputSchema = z.strictObject({ name: nameSchema, notes: notesSchema, materialId: idSchema });
 export type ProjectInput = z.infer<typeof projectInputSchema>;

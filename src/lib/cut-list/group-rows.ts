@@ -7,7 +7,6 @@ import type { SourceRow } from './types';
 export interface MaterialGroup {
   /** The material as the list names it; empty where it names none. */
   name: string;
-  thickness: string;
   rows: SourceRow[];
 }
 
@@ -23,8 +22,8 @@ export function groupRowsByMaterial(rows: SourceRow[]): MaterialGroup[] {
   return [...groupBy(rows, ({ cells }) => foldText(cells.material ?? '')).values()].flatMap((materialRows) => {
     const thicknessGroups = [...groupBy(materialRows, getThicknessKey).values()];
     return thicknessGroups.map((groupRows) => {
-      const { material, thickness = '' } = groupRows[0].cells;
-      return { name: joinDetails(material, thicknessGroups.length > 1 && thickness), thickness, rows: groupRows };
+      const { material, thickness } = groupRows[0].cells;
+      return { name: joinDetails(material, thicknessGroups.length > 1 && thickness), rows: groupRows };
     });
   });
 }

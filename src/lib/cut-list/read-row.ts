@@ -8,7 +8,7 @@ import { formatLength } from '../length/format-length';
 import { parseLength } from '../length/parse-length';
 import type { DecimalMark } from '../length/parse-number';
 import { type RoundingDirection, validateParsedLength } from '../length/validate-length';
-import { parseWrittenUnit } from '../length/written-unit';
+import { parseWrittenUnit, type WrittenUnit } from '../length/written-unit';
 import { truncateText } from '../text/phrases';
 import { COLUMN_ROLE_LABELS, type SourceRow } from './types';
 
@@ -39,7 +39,7 @@ const MATERIAL_DEFAULT = /^(|2|default|same as material)$/;
 const NOT_SAWN = /band|edging|chant|kante|umleimer|hardware|quincaillerie|accessoire|beschlag/;
 const TOTAL_ROW = /^(sub ?total|grand total|totals?|totaux|sum|summe|gesamt|somme)\b/;
 
-function findSkipReason({ cells, text, skipReason, doubt }: SourceRow): string | null {
+export function findSkipReason({ cells, text, skipReason, doubt }: SourceRow): string | null {
   if (skipReason) return skipReason;
   if (cells.enabled && NO.test(foldText(cells.enabled))) return 'Switched off in the list';
   if (cells.rowType && NOT_SAWN.test(foldText(cells.rowType))) return 'Edge banding or hardware';
@@ -50,13 +50,18 @@ function findSkipReason({ cells, text, skipReason, doubt }: SourceRow): string |
   return isHeading ? 'No sizes' : null;
 }
 
+/** The unit that the list gives for a bare number in `field`. */
+export function getAssumedUnit(row: SourceRow, field: SideField): WrittenUnit | null {
+  return parseWrittenUnit(row.cells.unit ?? '') ?? row.units[field] ?? null;
+}
+
 function readSide(row: SourceRow, field: SideField, options: RowOptions, notes: string[]): number | RowProblem {
   const { unit, decimalMark, rounding } = options;
   const text = row.cells[field] ?? '';
   const name = COLUMN_ROLE_LABELS[field];
   if (text === '') return { status: 'problem', message: `${name} is missing.` };
 
-  const assumedUnit = parseWrittenUnit(row.cells.unit ?? '') ?? row.units[field];
+  const assumedUnit = getAssumedUnit(row, field);
   // OpenCutList marks a size that it has rounded with a tilde.
   const parsed = parseLength(text.replace(/^[~≈]/, ''), unit, { assumedUnit, decimalMark });
   const settled =

@@ -1,5 +1,5 @@
 import { groupBy } from '@/model/collections';
-import { getRectangleKey, type Rectangle, type Size } from '@/model/geometry';
+import type { Rectangle, Size } from '@/model/geometry';
 
 import { formatCompactSize, formatLength, formatSize } from '../length/format-length';
 import { listRegions, type Region } from '../plan/area-breakdown';
@@ -12,15 +12,13 @@ export interface DrawingOptions {
   /** Points per unit of length. */
   scale: number;
   fontSize: number;
-  /** Names for leftovers, such as offcut codes, by rectangle key. */
-  leftoverNames?: ReadonlyMap<string, string>;
+  /** False leaves the regions without text and callouts. */
+  hasLabels?: boolean;
 }
 
 export interface DrawnRegion extends Region {
   box: Box;
   lines: TextLine[];
-  /** True where the region shows less than its full name and size. */
-  isAbbreviated: boolean;
 }
 
 export interface LayoutDrawing {
@@ -54,24 +52,23 @@ export function computeSharedScale(stock: Size[], frame: { width: number; height
   }, Infinity);
 }
 
-function labelRegion(region: Region, box: Box, view: LayoutView, options: DrawingOptions): DrawnRegion {
-  const { fontSize, leftoverNames } = options;
+/** The fullest label that fits: name and size, then a shortened name after the part's number, then the number. */
+function fitRegionLabel(region: Region, box: Box, view: LayoutView, fontSize: number): TextLine[] {
   const { type, rectangle, placedPart } = region;
-  const leftoverName = leftoverNames?.get(getRectangleKey(rectangle));
-  if (!placedPart && !leftoverName && type !== 'keepable') return { ...region, box, lines: [], isAbbreviated: false };
+  if (!placedPart && type !== 'keepable') return [];
 
-  const name = placedPart?.part.label ?? leftoverName ?? 'Leftover';
+  const name = placedPart?.part.label ?? 'Leftover';
   const size = formatCompactSize(placedPart?.part ?? toSize(rectangle, view.material.kind), view.material.unit);
   const fullLabel = fitLines([name, size], box, fontSize) ?? fitLines([`${name} · ${size}`], box, fontSize);
-  if (fullLabel) return { ...region, box, lines: fullLabel, isAbbreviated: false };
+  if (fullLabel) return fullLabel;
 
-  const shortName = placedPart ? String(placedPart.partNumber) : (leftoverName ?? size);
+  const shortName = placedPart ? String(placedPart.partNumber) : size;
   const numberedName = placedPart && truncateToBox(`${shortName} ${name}`, box, fontSize);
   const lines =
     (numberedName
       ? (fitLines([numberedName, size], box, fontSize) ?? fitLines([numberedName], box, fontSize))
       : null) ?? fitLines([shortName], box, fontSize * NUMBER_FONT_RATIO);
-  return { ...region, box, lines: lines ?? [], isAbbreviated: true };
+  return lines ?? [];
 }
 
 /** A part that is too small even for its number gets the number below the drawing, on a leader line. */
@@ -114,7 +111,7 @@ function buildGrainArrow(left: number, middle: number, fontSize: number): { line
 }
 
 export function buildLayoutDrawing(view: LayoutView, options: DrawingOptions): LayoutDrawing {
-  const { scale, fontSize } = options;
+  const { scale, fontSize, hasLabels = true } = options;
   const { stock, material } = view;
   const margin = MARGIN * fontSize;
   const left = stock.width === null ? OUTLINE_ALLOWANCE : margin;
@@ -127,7 +124,10 @@ export function buildLayoutDrawing(view: LayoutView, options: DrawingOptions): L
   });
 
   const stockBox = toBox(getStockRectangle(stock));
-  const regions = listRegions(view).map((region) => labelRegion(region, toBox(region.rectangle), view, options));
+  const regions = listRegions(view).map((region) => {
+    const box = toBox(region.rectangle);
+    return { ...region, box, lines: hasLabels ? fitRegionLabel(region, box, view, fontSize) : [] };
+  });
   const callouts = buildCallouts(regions, stockBox, fontSize);
   const calloutsBottom = margin + stockBox.height + (callouts.lines.length > 0 ? margin : 0) + OUTLINE_ALLOWANCE;
   const grain =

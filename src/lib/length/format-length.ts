@@ -2,6 +2,7 @@ import type { Unit } from '@/model/enums';
 import type { Size } from '@/model/geometry';
 import type { SizeSystem } from '@/model/material';
 
+import { groupThousands } from '../text/phrases';
 import { SIXTEENTHS_PER_INCH, UNIT_SIZES } from './written-unit';
 
 const SIXTEENTHS_PER_FOOT = 12 * SIXTEENTHS_PER_INCH;
@@ -52,13 +53,9 @@ export function formatSizeWithConversion(size: Size, unit: Unit, preferredUnit: 
   return `${formatSize(size, unit)} (≈ ${formatSize(converted, preferredUnit)})`;
 }
 
-function groupThousands(text: string): string {
-  return text.replace(/^\d{5,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '\u00a0'));
-}
-
 /** An area with no rounding, so that a column of them adds up. For linear stock an area is a length. */
 export function formatExactArea(area: number, { kind, unit }: SizeSystem): string {
-  if (kind === 'linear') return groupThousands(formatLength(area, unit));
+  if (kind === 'linear') return formatLength(area, unit);
   return groupThousands(unit === 'mm' ? `${area} mm²` : `${formatMixedNumber(area, SIXTEENTHS_PER_INCH ** 2)} in²`);
 }
 

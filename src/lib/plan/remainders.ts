@@ -15,7 +15,7 @@ export interface RemainderOption {
   isKeptByDefault: boolean;
 }
 
-/** A stock piece that is no longer whole, with what is left of it, largest first. */
+/** A stock piece that is no longer whole, with what is left of it, the keepable and the large first. */
 export interface CutStock {
   view: LayoutView;
   options: RemainderOption[];
@@ -68,7 +68,11 @@ export function listCutStock(views: LayoutView[], session: Session, outcome: Ses
         isKeptByDefault: !partByRectangle.has(rectangleKey) && isKeepable(rectangle, view.material),
       }))
       .filter(({ rectangle, placedPart }) => isOffered(rectangle, view.material) && canBeRacked(placedPart))
-      .sort((first, second) => getArea(second.rectangle) - getArea(first.rectangle));
+      .sort(
+        (first, second) =>
+          Number(second.isKeptByDefault) - Number(first.isKeptByDefault) ||
+          getArea(second.rectangle) - getArea(first.rectangle),
+      );
   }
 
   return views

@@ -5,8 +5,13 @@ const MAX_LISTED_ITEM_COUNT = 4;
 
 export const STOCK_NOUNS: Record<StockKind, string> = { sheet: 'sheet', linear: 'bar' };
 
+/** Puts commas into the integer at the start of `text`. */
+export function groupThousands(text: string): string {
+  return text.replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
 export function formatInteger(value: number): string {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+  return groupThousands(String(value));
 }
 
 /** `1 sheet`, `2 sheets`. */

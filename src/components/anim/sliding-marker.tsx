@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { EASE_OUT } from '@/constants/motion';
+
+/** Covers one of a row's equally wide slots, and slides when `index` changes. */
+export function SlidingMarker({
+  index,
+  slotCount,
+  children,
+}: PropsWithChildren<{ index: number; slotCount: number }>): ReactElement {
+  const position = useAnimatedStyle(() => ({
+    width: `${100 / slotCount}%`,
+    left: withTiming(`${(100 * index) / slotCount}%`, EASE_OUT),
+  }));
+  return <Animated.View style={[styles.marker, position]}>{children}</Animated.View>;
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+/** A screen opened from a link has nothing behind it, so it goes to Projects. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function goToProjects(): void {
+  router.dismissTo('/');
+}
