@@ -1,9 +1,10 @@
-import canonicalize from 'canonicalize';
 import { z } from 'zod';
 
 import type { Device } from '@/device/device';
 import { countSchema, timestampSchema } from '@/model/fields';
 import { COLLECTION_NAMES, type CollectionCounts, type CollectionName } from '@/model/workshop-data';
+
+import { toCanonicalJson } from './canonical-json';
 
 export const BACKUP_FORMAT = 'cutplan-backup';
 export const BACKUP_VERSION = 1;
@@ -17,11 +18,6 @@ export const backupSummarySchema = z.object({
   counts: z.record(z.enum(COLLECTION_NAMES), countSchema),
 });
 export type BackupSummary = z.infer<typeof backupSummarySchema>;
-
-/** RFC 8785. */
-export function toCanonicalJson(value: unknown): string {
-  return canonicalize(value) ?? 'null';
-}
 
 /** Builds the canonical JSON of a backup's `data` a batch of rows at a time, so that no single call blocks for long. */
 export class CanonicalDataWriter {

@@ -12,8 +12,8 @@ import {
   backupSummarySchema,
   CanonicalDataWriter,
   type ComputeSha256,
-  toCanonicalJson,
 } from './backup-format';
+import { toCanonicalJson } from './canonical-json';
 import { listIntegrityRules } from './integrity-rules';
 
 export interface Backup extends BackupSummary {
@@ -54,9 +54,10 @@ function* validateData(data: Record<CollectionName, unknown[]>): SlicedTask<stri
   const totalRowCount = sumBy(COLLECTION_NAMES, (name) => data[name].length);
   let checkedRowCount = 0;
   for (const name of COLLECTION_NAMES) {
+    const schema = z.compile<z.ZodType>(COLLECTION_SCHEMAS[name]);
     for (let start = 0; start < data[name].length; start += ROWS_PER_STEP) {
       const rows = data[name].slice(start, start + ROWS_PER_STEP);
-      if (!rows.every((row) => COLLECTION_SCHEMAS[name].safeParse(row).success)) return null;
+      if (!rows.every((row) => schema.validate(row))) return null;
       writer.appendRows(name, rows);
       checkedRowCount += rows.length;
       yield checkedRowCount / totalRowCount;

@@ -21,17 +21,41 @@ export interface PartMatch<Piece> {
   nearMiss: NearMiss<Piece> | null;
 }
 
-function findTooSmallPiece<Piece extends RackPiece>(
+/** `pieces` is sorted by area, so those too small for `part` are skipped without a look at each. */
+function listPiecesWithArea<Piece extends RackPiece>(part: Size, pieces: Piece[]): Piece[] {
+  let [low, high] = [0, pieces.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (getArea(pieces[middle]) < getArea(part)) low = middle + 1;
+    else high = middle;
+  }
+  return pieces.slice(low);
+}
+
+function findNearMiss<Piece extends RackPiece>(
   part: PartShape,
   pieces: Piece[],
   tolerance: number,
 ): NearMiss<Piece> | null {
-  const reducedPart = { ...part, length: part.length - tolerance, width: part.width && part.width - tolerance };
-  const misses = pieces
+  const reduceSide = (side: number): number => Math.max(1, side - tolerance);
+  const reducedPart = {
+    length: reduceSide(part.length),
+    width: part.width && reduceSide(part.width),
+    grainLocked: part.grainLocked,
+  };
+  const candidates = listPiecesWithArea(reducedPart, pieces).filter((piece) => canFit(reducedPart, piece, false));
+  const freeCandidates = candidates.filter((piece) => !piece.isReserved);
+
+  const crossGrainPiece = freeCandidates.find((piece) => canFit(part, piece, false));
+  if (crossGrainPiece) return { type: 'grain_locked', piece: crossGrainPiece };
+  const reservedPiece = candidates.find((piece) => canFit(part, piece, piece.hasGrain));
+  if (reservedPiece) return { type: 'reserved', piece: reservedPiece };
+
+  const [closest] = freeCandidates
     .filter((piece) => canFit(reducedPart, piece, piece.hasGrain))
     .map((piece) => ({ piece, shortfall: measureShortfall(part, piece, piece.hasGrain) }))
     .sort((first, second) => getTotalShortfall(first.shortfall) - getTotalShortfall(second.shortfall));
-  return misses.length > 0 ? { type: 'too_small', ...misses[0] } : null;
+  return closest ? { type: 'too_small', ...closest } : null;
 }
 
 /** `tolerance` is the most by which a side may fall short and still count as a near miss. */
@@ -41,20 +65,10 @@ export function matchPieces<Piece extends RackPiece>(
   tolerance: number,
 ): PartMatch<Piece>[] {
   const smallestFirst = [...pieces].sort((first, second) => getArea(first) - getArea(second));
-  const freePieces = smallestFirst.filter((piece) => !piece.isReserved);
-  const reservedPieces = smallestFirst.filter((piece) => piece.isReserved);
-
-  function findNearMiss(part: PartShape): NearMiss<Piece> | null {
-    const unlockedPart = { ...part, grainLocked: false };
-    const crossGrainPiece = part.grainLocked && freePieces.find((piece) => canFit(unlockedPart, piece, piece.hasGrain));
-    if (crossGrainPiece) return { type: 'grain_locked', piece: crossGrainPiece };
-    const reservedPiece = reservedPieces.find((piece) => canFit(part, piece, piece.hasGrain));
-    if (reservedPiece) return { type: 'reserved', piece: reservedPiece };
-    return findTooSmallPiece(part, freePieces, tolerance);
-  }
-
   return parts.map((part) => {
-    const fits = freePieces.filter((piece) => canFit(part, piece, piece.hasGrain));
-    return { fits, nearMiss: fits.length > 0 ? null : findNearMiss(part) };
+    const fits = listPiecesWithArea(part, smallestFirst).filter(
+      (piece) => !piece.isReserved && canFit(part, piece, piece.hasGrain),
+    );
+    return { fits, nearMiss: fits.length > 0 ? null : findNearMiss(part, smallestFirst, tolerance) };
   });
 }
