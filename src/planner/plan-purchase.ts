@@ -1,12 +1,13 @@
 import { getArea } from '@/model/geometry';
 
-import { assertPieceCount, createProblem, sumQuantities } from './problem/problem';
-import { addFirstFit } from './search/add-first-fit';
-import { SolutionPool } from './solution/solution-pool';
-import { reportProgress, type Task, WorkMeter } from './task/work-meter';
+import { createProblem, sumQuantities } from './problem/problem';
+import { StrategySearch } from './strategies/strategy-search';
+import { createSearchContext, SEARCH_DEADLINE, type SearchContext } from './task/search-context';
+import { reportProgress, type Task } from './task/work-meter';
 import type { PlanningJob, PlanningOptions, PurchaseResult, SlicedTask, StockShape } from './types';
 
-function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], meter: WorkMeter): Task<PurchaseResult> {
+function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], context: SearchContext): Task<PurchaseResult> {
+  const { meter } = context;
   const ownedRowCount = job.stock.length;
   const pieceCount = sumQuantities(job.parts);
   const stock = [...job.stock, ...shopSizes.map((size) => ({ ...size, quantity: pieceCount }))];
@@ -14,9 +15,11 @@ function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], meter: WorkM
   const problem = yield* createProblem({ ...job, stock }, meter, (row, stockIndex) =>
     stockIndex < ownedRowCount ? { isNew: false, areaCost: 0 } : { isNew: true, areaCost: getArea(row) },
   );
-  const pool = new SolutionPool(problem, meter);
-  yield* addFirstFit(problem, pool, meter);
-  const plan = yield* pool.choosePlan('fewer_new');
+  const search = new StrategySearch(problem, context);
+  const hasChoice = shopSizes.length > 1;
+  yield* search.minimizeNewCount(meter.splitDeadline(SEARCH_DEADLINE, hasChoice ? 0.6 : 1));
+  if (hasChoice && search.getBestScore().newCount > 0) yield* search.minimizeWaste(SEARCH_DEADLINE);
+  const plan = yield* search.pool.choosePlan('fewer_new');
 
   const result: PurchaseResult = {
     quantities: shopSizes.map(() => 0),
@@ -38,7 +41,6 @@ export function* planPurchase(
   shopSizes: StockShape[],
   options: PlanningOptions = {},
 ): SlicedTask<PurchaseResult> {
-  assertPieceCount(job);
-  const meter = new WorkMeter({ workUnits: 1000 * sumQuantities(job.parts) * (options.effort ?? 1) });
-  return yield* reportProgress(searchPurchase(job, shopSizes, meter), meter);
+  const context = createSearchContext(job, options);
+  return yield* reportProgress(searchPurchase(job, shopSizes, context), context.meter);
 }

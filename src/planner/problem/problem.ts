@@ -1,8 +1,8 @@
 import type { UnplacedReason } from '@/model/enums';
 import { getArea } from '@/model/geometry';
-import { MAX_JOB_PIECE_COUNT } from '@/model/limits';
 
 import { canRotate, getAppliedTrim, getUsableSize } from '../fit';
+import { createLeaf, type CutNode } from '../solution/cut-tree';
 import { sortInSlices } from '../task/sort-in-slices';
 import type { Task, WorkMeter } from '../task/work-meter';
 import type { JobStock, PlanningJob } from '../types';
@@ -25,6 +25,8 @@ export interface Item extends PaddedSize {
   partArea: number;
   canRotateOnGrain: boolean;
   canRotateOnPlain: boolean;
+  leaf: CutNode;
+  rotatedLeaf: CutNode;
   partIndexes: number[];
 }
 
@@ -43,6 +45,8 @@ export interface Bin extends PaddedSize, StockCost {
   stockIndexes: number[];
 }
 
+export type BinShape = Pick<Bin, 'length' | 'width' | 'hasGrain'>;
+
 export interface Problem {
   job: PlanningJob;
   /** Largest first. Each fits at least one bin. */
@@ -59,29 +63,38 @@ export function sumQuantities(rows: readonly { quantity: number }[]): number {
   return rows.reduce((sum, row) => sum + row.quantity, 0);
 }
 
-export function assertPieceCount(job: PlanningJob): void {
-  const pieceCount = sumQuantities(job.parts);
-  if (pieceCount > MAX_JOB_PIECE_COUNT) {
-    throw new RangeError(`job.parts holds ${pieceCount} pieces; the maximum is ${MAX_JOB_PIECE_COUNT}`);
-  }
+export function sumItemAreas(items: readonly Item[]): number {
+  return items.reduce((sum, item) => sum + item.area * item.quantity, 0);
 }
 
-export function canRotateIn(item: Item, bin: Bin): boolean {
+export function canRotateIn(item: Item, bin: BinShape): boolean {
   return bin.hasGrain ? item.canRotateOnGrain : item.canRotateOnPlain;
 }
 
+export function fitsUnrotated(size: { length: number; width: number }, bin: BinShape): boolean {
+  return size.length <= bin.length && size.width <= bin.width;
+}
+
+export function fitsRotated(item: Item, bin: BinShape): boolean {
+  return item.width <= bin.length && item.length <= bin.width && canRotateIn(item, bin);
+}
+
 function* createItems(job: PlanningJob, misfitReasons: Problem['misfitReasons'], meter: WorkMeter): Task<Item[]> {
+  const { parts, kerf } = job;
   const hasGrainStock = job.stock.some((stock) => stock.hasGrain);
+  const areas = parts.map(({ length, width }) => (length + kerf) * ((width ?? 1) + kerf));
+  const largestFirst = yield* sortInSlices([...parts.keys()], (first, second) => areas[second] - areas[first], meter);
   const itemsByShape = new Map<string, Item>();
-  for (const [partIndex, part] of job.parts.entries()) {
+  for (const partIndex of largestFirst) {
+    const part = parts[partIndex];
     if (meter.spend(30)) yield;
     if (misfitReasons[partIndex] !== null || part.quantity === 0) continue;
     const canRotateOnGrain = canRotate(part, hasGrainStock);
     const partWidth = part.width ?? 1;
     // A part that rotates everywhere has the same shape whichever side was entered as its length.
     const isSwapped = canRotateOnGrain && partWidth > part.length;
-    const length = (isSwapped ? partWidth : part.length) + job.kerf;
-    const width = (isSwapped ? part.length : partWidth) + job.kerf;
+    const length = (isSwapped ? partWidth : part.length) + kerf;
+    const width = (isSwapped ? part.length : partWidth) + kerf;
     const shape = `${length},${width},${canRotateOnGrain}`;
     const item = itemsByShape.get(shape) ?? {
       length,
@@ -91,13 +104,15 @@ function* createItems(job: PlanningJob, misfitReasons: Problem['misfitReasons'],
       partArea: getArea(part),
       canRotateOnGrain: canRotateOnGrain && length !== width,
       canRotateOnPlain: canRotate(part, false) && length !== width,
+      leaf: createLeaf(itemsByShape.size, length, width),
+      rotatedLeaf: createLeaf(itemsByShape.size, width, length),
       partIndexes: [],
     };
     item.quantity += part.quantity;
     item.partIndexes.push(partIndex);
     itemsByShape.set(shape, item);
   }
-  return yield* sortInSlices([...itemsByShape.values()], (first, second) => second.area - first.area, meter);
+  return [...itemsByShape.values()];
 }
 
 function compareOpeningOrder(first: Bin, second: Bin): number {

@@ -3,37 +3,10 @@ import { getArea } from '@/model/geometry';
 import { getUsableSize } from '../fit';
 import type { Problem } from '../problem/problem';
 import type { Task, WorkMeter } from '../task/work-meter';
-import type { CandidatePlan, PlannedLayout, UnplacedInstance } from '../types';
+import type { CandidatePlan, PlannedLayout } from '../types';
+import { buildLayout } from './layout';
+import { listUnplaced, RowAllocator } from './row-allocator';
 import type { Solution } from './solution';
-
-/** Hands out the pieces of job rows (parts or stock) that were merged into one item or bin, in row order. */
-class RowAllocator {
-  readonly remainingCounts: number[];
-  private readonly cursors = new Map<readonly number[], number>();
-
-  constructor(rows: readonly { quantity: number }[]) {
-    this.remainingCounts = rows.map((row) => row.quantity);
-  }
-
-  takeRow(rowIndexes: readonly number[]): number {
-    const cursor = this.cursors.get(rowIndexes) ?? 0;
-    const rowIndex = rowIndexes[cursor];
-    if (--this.remainingCounts[rowIndex] === 0 && cursor + 1 < rowIndexes.length) {
-      this.cursors.set(rowIndexes, cursor + 1);
-    }
-    return rowIndex;
-  }
-}
-
-function* listUnplaced(problem: Problem, remainingCounts: number[], meter: WorkMeter): Task<UnplacedInstance[]> {
-  const unplaced: UnplacedInstance[] = [];
-  for (let partIndex = 0; partIndex < remainingCounts.length; partIndex++) {
-    const reason = problem.misfitReasons[partIndex] ?? 'not_enough_stock';
-    for (let instance = 0; instance < remainingCounts[partIndex]; instance++) unplaced.push({ partIndex, reason });
-    if (meter.spend(2 + remainingCounts[partIndex])) yield;
-  }
-  return unplaced;
-}
 
 /** Maps a solution's items and bins back to the job's parts and stock. */
 export function* buildCandidatePlan(problem: Problem, solution: Solution, meter: WorkMeter): Task<CandidatePlan> {
@@ -43,7 +16,8 @@ export function* buildCandidatePlan(problem: Problem, solution: Solution, meter:
   const layouts: PlannedLayout[] = [];
   let usableArea = 0;
 
-  for (const { pattern, layout, count } of solution.runs) {
+  for (const { pattern, firstAxis, count } of solution.runs) {
+    const layout = yield* buildLayout(problem, pattern, firstAxis, meter);
     const firstCopy = layouts.length;
     for (let copy = 0; copy < count; copy++) {
       const stockIndex = stockAllocator.takeRow(bins[pattern.binIndex].stockIndexes);

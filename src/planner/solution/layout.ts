@@ -5,16 +5,7 @@ import { splitPiece } from '../split-piece';
 import { sortInSlices } from '../task/sort-in-slices';
 import type { Task, WorkMeter } from '../task/work-meter';
 import type { PlannedCut } from '../types';
-import {
-  type Axis,
-  createGroup,
-  type CutNode,
-  getCrossAxis,
-  getExtent,
-  type GroupNode,
-  isGroup,
-  type Pattern,
-} from './cut-tree';
+import { type Axis, type CutNode, getCrossAxis, getExtent, joinNodes, type Pattern } from './cut-tree';
 
 /** A pattern in real coordinates, before its items and bin are mapped to the job's parts and stock. */
 export interface Layout {
@@ -23,9 +14,11 @@ export interface Layout {
   leftovers: Rectangle[];
 }
 
+/** A piece that holds `node` and is cut along `axis` next. */
 interface PendingPiece {
   piece: Rectangle;
-  group: GroupNode;
+  node: CutNode;
+  axis: Axis;
 }
 
 /** Appends the trim cuts to `cuts`, long edges first, and returns the usable piece. */
@@ -47,54 +40,69 @@ function trimStock({ job, bins }: Problem, binIndex: number, cuts: PlannedCut[])
   return piece;
 }
 
-/** Largest first, which puts equal fence settings together. Equal strips then follow their first item. */
-function compareSawingOrder(first: CutNode, second: CutNode, axis: Axis): number {
-  const crossAxis = getCrossAxis(axis);
-  return (
-    getExtent(second, axis) - getExtent(first, axis) ||
-    getExtent(second, crossAxis) - getExtent(first, crossAxis) ||
-    getFirstItem(first) - getFirstItem(second)
-  );
+function getFirstItem(node: CutNode): number {
+  return node.axis === null ? node.itemIndex : getFirstItem(node.children[0]);
 }
 
-function getFirstItem(node: CutNode): number {
-  return isGroup(node) ? getFirstItem(node.children[0]) : node.itemIndex;
+/**
+ * The strips into which a piece is cut, in sawing order, with equal fence settings together. Neighbours that fall
+ * short of the piece by the same amount come off as one strip, so that one cut removes the gap beside all of them.
+ */
+function* listStrips({ piece, node, axis }: PendingPiece, kerf: number, meter: WorkMeter): Task<CutNode[]> {
+  const crossAxis = getCrossAxis(axis);
+  const compareSawingOrder = (first: CutNode, second: CutNode): number =>
+    getExtent(second, crossAxis) - getExtent(first, crossAxis) ||
+    getExtent(second, axis) - getExtent(first, axis) ||
+    getFirstItem(first) - getFirstItem(second);
+  const children = yield* sortInSlices(node.children, compareSawingOrder, meter);
+
+  const strips: CutNode[] = [];
+  for (let start = 0, end = 1; start < children.length; start = end++) {
+    const crossExtent = getExtent(children[start], crossAxis);
+    if (crossExtent - kerf < getExtent(piece, crossAxis)) {
+      while (end < children.length && getExtent(children[end], crossAxis) === crossExtent) end++;
+    }
+    strips.push(joinNodes(axis, children.slice(start, end)));
+    if (meter.spend(8 * (end - start))) yield;
+  }
+  return strips;
 }
 
 /**
  * Derives placements, cuts and leftovers from a cut tree. All the parallel cuts of a piece are made while it is in
- * hand; then each strip is finished before the next is picked up.
+ * hand; then each strip is finished before the next is picked up. `firstAxis` changes the shape of the leftovers
+ * but never the number of cuts.
  */
-export function* buildLayout(problem: Problem, pattern: Pattern, meter: WorkMeter): Task<Layout> {
+export function* buildLayout(problem: Problem, pattern: Pattern, firstAxis: Axis, meter: WorkMeter): Task<Layout> {
   const { kerf } = problem.job;
   const layout: Layout = { placements: [], cuts: [], leftovers: [] };
-  const stack: PendingPiece[] = [{ piece: trimStock(problem, pattern.binIndex, layout.cuts), group: pattern.root }];
+  const usablePiece = trimStock(problem, pattern.binIndex, layout.cuts);
+  const stack: PendingPiece[] = [{ piece: usablePiece, node: pattern.root, axis: firstAxis }];
 
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
-    const { axis, children } = pending.group;
-    const sorted = yield* sortInSlices(children, (first, second) => compareSawingOrder(first, second, axis), meter);
-    const strips: PendingPiece[] = [];
+    const { axis } = pending;
+    const strips = pending.node.axis === axis ? yield* listStrips(pending, kerf, meter) : [pending.node];
+    const unfinished: PendingPiece[] = [];
     let rest: Rectangle | null = pending.piece;
-    for (const child of sorted) {
-      if (!rest) throw new RangeError(`The cut tree overflows bin ${pattern.binIndex}`);
-      const distance = getExtent(child, axis) - kerf;
-      const cut: PlannedCut = { type: 'split', axis, position: rest[axis] + distance, piece: rest };
-      if (distance < getExtent(rest, axis)) layout.cuts.push(cut);
-      const { near, far } = splitPiece(cut, kerf);
-      const piece = near ?? rest;
-      rest = far;
-
-      if (isGroup(child)) {
-        strips.push({ piece, group: child });
-      } else if (piece.length + kerf > child.length || piece.width + kerf > child.width) {
-        strips.push({ piece, group: createGroup(getCrossAxis(axis), [child]) });
-      } else {
-        layout.placements.push({ itemIndex: child.itemIndex, piece });
+    for (const node of strips) {
+      if (!rest) throw new RangeError(`pattern.root overflows bin ${pattern.binIndex}`);
+      const distance = getExtent(node, axis) - kerf;
+      let piece: Rectangle = rest;
+      rest = null;
+      if (distance < getExtent(piece, axis)) {
+        const cut: PlannedCut = { type: 'split', axis, position: piece[axis] + distance, piece };
+        const { near, far } = splitPiece(cut, kerf);
+        layout.cuts.push(cut);
+        piece = near ?? piece;
+        rest = far;
       }
-      if (meter.spend(30)) yield;
+      const isFinished = node.axis === null && piece.length + kerf <= node.length && piece.width + kerf <= node.width;
+      if (isFinished) layout.placements.push({ itemIndex: node.itemIndex, piece });
+      else unfinished.push({ piece, node, axis: getCrossAxis(axis) });
+      if (meter.spend(20)) yield;
     }
     if (rest) layout.leftovers.push(rest);
-    for (let index = strips.length - 1; index >= 0; index--) stack.push(strips[index]);
+    for (let index = unfinished.length - 1; index >= 0; index--) stack.push(unfinished[index]);
   }
   return layout;
 }

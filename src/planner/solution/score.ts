@@ -1,6 +1,4 @@
-import { getArea } from '@/model/geometry';
-
-import type { Problem } from '../problem/problem';
+import type { Bin, Problem } from '../problem/problem';
 import type { Task, WorkMeter } from '../task/work-meter';
 import type { PlanningJob } from '../types';
 import type { Layout } from './layout';
@@ -48,6 +46,11 @@ export function getLeftoverValue({ kind, keepSize }: PlanningJob, length: number
   return shortestSide < keepSize ? 0 : Math.round(length * width * Math.sqrt(shortestSide));
 }
 
+/** The side of a square of the same area, which keeps `offcutSizeCost` an exact integer. */
+export function getOffcutSize(bin: Bin): number {
+  return Math.round(Math.sqrt(bin.area));
+}
+
 export function* scoreLayout(problem: Problem, binIndex: number, layout: Layout, meter: WorkMeter): Task<Score> {
   const { job, items, bins } = problem;
   const bin = bins[binIndex];
@@ -73,6 +76,6 @@ export function* scoreLayout(problem: Problem, binIndex: number, layout: Layout,
   score.areaCost = bin.areaCost;
   score.cutCount = layout.cuts.length;
   score.offcutPartArea = bin.isNew ? 0 : score.partArea;
-  score.offcutSizeCost = score.offcutPartArea * Math.round(Math.sqrt(getArea(bin)));
+  score.offcutSizeCost = score.offcutPartArea * getOffcutSize(bin);
   return score;
 }

@@ -1,15 +1,15 @@
 import type { Problem } from '../problem/problem';
 import { sortInSlices } from '../task/sort-in-slices';
 import type { Task, WorkMeter } from '../task/work-meter';
-import { listItems, type Pattern } from './cut-tree';
-import { buildLayout, type Layout } from './layout';
+import { type Axis, type CutNode, listItems, type Pattern } from './cut-tree';
+import { buildLayout } from './layout';
 import type { CompareScores } from './ranking';
 import { addScore, createEmptyScore, type Score, scoreLayout } from './score';
 
 /** One pattern, cut `count` times. */
 export interface PatternRun {
   pattern: Pattern;
-  layout: Layout;
+  firstAxis: Axis;
   score: Score;
   count: number;
 }
@@ -24,6 +24,17 @@ function compareRuns({ score: first }: PatternRun, { score: second }: PatternRun
   return first.newCount - second.newCount || second.partArea - first.partArea;
 }
 
+function* createRun(problem: Problem, pattern: Pattern, compare: CompareScores, meter: WorkMeter): Task<PatternRun> {
+  function* startOnAxis(firstAxis: Axis): Task<PatternRun> {
+    const layout = yield* buildLayout(problem, pattern, firstAxis, meter);
+    return { pattern, firstAxis, score: yield* scoreLayout(problem, pattern.binIndex, layout, meter), count: 0 };
+  }
+  const crosscutFirst = yield* startOnAxis('x');
+  if (problem.job.kind === 'linear') return crosscutFirst;
+  const ripFirst = yield* startOnAxis('y');
+  return compare(crosscutFirst.score, ripFirst.score) < 0 ? crosscutFirst : ripFirst;
+}
+
 /** Patterns that cut the same items from the same bin are all replaced by the best of them, by `compare`. */
 export function* createSolution(
   problem: Problem,
@@ -32,15 +43,16 @@ export function* createSolution(
   meter: WorkMeter,
 ): Task<Solution> {
   const runsByContent = new Map<string, PatternRun>();
+  const scoredRoots = new Set<CutNode>();
   for (const pattern of patterns) {
     const itemIndexes = Int32Array.from(listItems(pattern.root)).sort();
     if (meter.spend(80 + 6 * itemIndexes.length)) yield;
     const content = `${pattern.binIndex}:${itemIndexes.join()}`;
     let run = runsByContent.get(content);
-    if (run?.pattern !== pattern) {
-      const layout = yield* buildLayout(problem, pattern, meter);
-      const score = yield* scoreLayout(problem, pattern.binIndex, layout, meter);
-      if (!run || compare(score, run.score) < 0) run = { pattern, layout, score, count: run?.count ?? 0 };
+    if (!run || !scoredRoots.has(pattern.root)) {
+      const candidate = yield* createRun(problem, pattern, compare, meter);
+      if (!run || compare(candidate.score, run.score) < 0) run = { ...candidate, count: run?.count ?? 0 };
+      scoredRoots.add(pattern.root);
     }
     run.count++;
     runsByContent.set(content, run);
