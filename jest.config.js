@@ -9,7 +9,7 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
-      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|canonicalize)'],
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
     },
   ],
 };

@@ -1,4 +1,4 @@
-import type { Device, PickedFile } from '@/device/device';
+import type { Device, PickedFile, SqlConnection } from '@/device/device';
 import { type Backup, readBackup } from '@/lib/backup/read-backup';
 import { groupBy } from '@/model/collections';
 import { requireValue } from '@/model/errors';
@@ -79,4 +79,9 @@ export function storePickedFile(device: TestDevice, name: string, contents: stri
   const uri = `cache/${name}`;
   device.storedFiles.set(uri, Buffer.from(contents));
   return { uri, name, byteCount: Buffer.byteLength(contents) };
+}
+
+/** Device overrides that make the workshop use `connection`. */
+export function provideConnection(connection: SqlConnection): Partial<Device> {
+  return { databases: { openDatabase: async () => connection, deleteDatabase: async () => undefined } };
 }

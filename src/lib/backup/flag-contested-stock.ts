@@ -37,6 +37,17 @@ function listDivergentIds(records: MergedRecords, { local, incoming }: MergeCont
   });
 }
 
+/** Stock cut by an open session that the merge ends, beyond what any ending made by the maker accounts for. */
+function listInterruptedIds(records: MergedRecords, { local, incoming, listCutStockIds }: MergeContext): string[] {
+  return [...groupBy([...local.sessions, ...incoming.sessions], ({ id }) => id)].flatMap(([id, versions]) => {
+    if (!records.sessions.get(id)?.endedAt) return [];
+    const endedStep = versions.find(({ endedAt }) => endedAt)?.currentStep ?? 0;
+    return versions
+      .filter((version) => isSessionOpen(version) && version.currentStep > endedStep)
+      .flatMap(listCutStockIds);
+  });
+}
+
 /**
  * Flags each piece for which this merge brings a second account of how it was cut, and the offcuts in the rack that
  * descend from it. A conflict that was known before is not flagged again.
@@ -48,7 +59,10 @@ export function flagContestedStock(records: MergedRecords, context: MergeContext
       .filter((child) => !child.discardedAt)
       .flatMap((child) => (child.status === 'consumed' ? listRackedDescendants(child.id) : [child]));
 
-  for (const pieceId of new Set([...listTwiceConsumedIds(records, context), ...listDivergentIds(records, context)])) {
+  const contestedIds = [listTwiceConsumedIds, listDivergentIds, listInterruptedIds].flatMap((listIds) =>
+    listIds(records, context),
+  );
+  for (const pieceId of new Set(contestedIds)) {
     for (const piece of [records.stock.get(pieceId), ...listRackedDescendants(pieceId)]) {
       if (piece && !piece.needsCheck)
         records.stock.set(piece.id, updateRecord(piece, { needsCheck: true }, context.now));

@@ -36,22 +36,22 @@ class Reservations {
   }
 }
 
-/** Ends a session whose stock is gone. What it had cut is no longer whole, and is flagged. */
-function abandonSession(
-  records: MergedRecords,
-  session: Session,
-  reservations: Reservations,
-  context: MergeContext,
-): void {
-  const { now } = context;
-  const consumedStockIds: string[] = [];
-  for (const id of context.listCutStockIds(session)) {
-    const flagged = updateRecord(requireValue(records.stock.get(id), `stock ${id}`), { needsCheck: true }, now);
-    const isStillBeingCut = reservations.projectIdByPieceId.has(id);
-    records.stock.set(id, isStillBeingCut ? flagged : consumePiece(flagged, now));
-    if (!isStillBeingCut) consumedStockIds.push(id);
+/** Records that `endedSession` cut the pieces `pieceIds`, which are therefore no longer whole. */
+function consumeCutStock(records: MergedRecords, endedSession: Session, pieceIds: string[], now: string): void {
+  for (const id of pieceIds)
+    records.stock.set(id, consumePiece(requireValue(records.stock.get(id), `stock ${id}`), now));
+  const consumedStockIds = [...new Set([...endedSession.consumedStockIds, ...pieceIds])];
+  records.sessions.set(endedSession.id, updateRecord(endedSession, { consumedStockIds }, now));
+}
+
+/** A session stays ended, but cuts that the other device made after that point were still made. */
+function applyLateCuts(records: MergedRecords, { local, incoming, listCutStockIds, now }: MergeContext): void {
+  for (const openSession of [...local.sessions, ...incoming.sessions].filter(isSessionOpen)) {
+    const { currentStep } = openSession;
+    const merged = records.sessions.get(openSession.id);
+    if (!merged || isSessionOpen(merged) || merged.currentStep >= currentStep) continue;
+    consumeCutStock(records, { ...merged, currentStep }, listCutStockIds(openSession), now);
   }
-  records.sessions.set(session.id, updateRecord(session, { status: 'abandoned', endedAt: now, consumedStockIds }, now));
 }
 
 /** Returns, by project, the session that decides its status. Sessions that are further along reserve first. */
@@ -68,7 +68,9 @@ function settleSessions(
     if (!decidingSessions.has(session.projectId) && reservations.tryReserve(context.planById.get(session.planId))) {
       decidingSessions.set(session.projectId, session);
     } else {
-      abandonSession(records, session, reservations, context);
+      // Its stock is gone, or another session is further along with it.
+      const pieceIds = context.listCutStockIds(session).filter((id) => !reservations.projectIdByPieceId.has(id));
+      consumeCutStock(records, { ...session, status: 'abandoned', endedAt: context.now }, pieceIds, context.now);
     }
   }
   for (const session of sessions.filter(({ status }) => status === 'completed')) {
@@ -127,6 +129,7 @@ function restoreMaterialsInUse({ materials, stock, projects }: MergedRecords, no
 /** Makes merged records consistent again, in place: sessions, project statuses, reservations and materials. */
 export function reconcileRecords(records: MergedRecords, context: MergeContext): void {
   const reservations = new Reservations(records.stock);
+  applyLateCuts(records, context);
   settleProjects(records, reservations, context);
   for (const piece of records.stock.values()) {
     const projectId = reservations.projectIdByPieceId.get(piece.id) ?? null;

@@ -1,7 +1,7 @@
 import type { StockKind } from '@/model/enums';
 
 import { normalizeLengthText } from '../length/parse-length';
-import { splitSize } from './split-size';
+import { splitAtTimesSigns, splitSize } from './split-size';
 import type { SourceRow } from './types';
 
 const MAX_LINE_LENGTH = 300;
@@ -78,11 +78,18 @@ export function parseTypedLine(line: string, kind: StockKind): TypedFields {
   const { quantity, remaining } = extractQuantity(text);
   const chains = [...remaining.matchAll(SIZE_CHAIN)];
   const sizes = chains.length > 0 ? chains : [...remaining.matchAll(SINGLE_LENGTH)];
+  // In "4 legs 850" the first number is read as the quantity further down.
+  if (
+    sizes.length === 2 &&
+    sizes[0].index === 0 &&
+    MIN_LENGTH_TO_QUANTITY_RATIO * Number(sizes[0][2]) <= parseFloat(sizes[1][2])
+  )
+    sizes.shift();
   if (sizes.length !== 1) return doubtful;
 
   const [{ 0: matched, 1: boundary, 2: size, index }] = sizes;
   const [before, after] = [remaining.slice(0, index) + boundary, remaining.slice(index + matched.length)];
-  const numbers = splitSize(size);
+  const numbers = splitAtTimesSigns(size);
   const sideCount = kind === 'sheet' ? 2 : 1;
   const hasSpareNumber = quantity === undefined && numbers.length === sideCount + 1;
   const split = hasSpareNumber ? splitQuantityFromChain(numbers, kind) : { quantity, sides: numbers };
@@ -91,7 +98,7 @@ export function parseTypedLine(line: string, kind: StockKind): TypedFields {
   if (/(?:^| )\d+ $/.test(before) && /^\d{3}\b/.test(size)) return doubtful;
 
   const label = cleanLabel(`${cleanLabel(before)} ${cleanLabel(after.replace(/^\)/, ''))}`);
-  const [length, width] = split.sides;
+  const [length, width] = splitSize(split.sides.join(' x '));
   if (split.quantity !== undefined) return { cells: { label, length, width, quantity: split.quantity } };
 
   // "3 shelves 764 x 540" and "shelf, 764 x 540, 3" give a quantity. Any other loose number is a question.
