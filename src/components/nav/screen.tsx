@@ -28,7 +28,7 @@ const FormScrollView = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(f
 export function Screen({ children, ...frame }: ScreenFrameProps): ReactElement {
   return (
     <ScreenFrame {...frame}>
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Column gap="lg">{children}</Column>
       </FormScrollView>
     </ScreenFrame>

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, type Locator, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -15,6 +16,7 @@ export interface MaterialEntry {
 
 export interface ProjectEntry {
   name: string;
+  notes?: string;
   kind?: 'Sheet' | 'Linear';
   /** Left out where the only material of the kind is to be used. */
   material?: MaterialEntry;
@@ -60,6 +62,27 @@ export class AppDriver {
     await expect(this.getControl('heading', name).first()).toBeVisible();
   }
 
+  /** Runs axe on the current screen in the light and the dark theme. */
+  async expectAccessible(): Promise<void> {
+    if (!(await this.page.evaluate("'axe' in window"))) await this.page.evaluate(axe.source);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await this.page.emulateMedia({ colorScheme });
+      // Retried, because contrast is lower while a dialog fades in or the theme changes.
+      await expect
+        .poll(() => this.listSeriousViolations(), { message: `${colorScheme} ${this.page.url()}` })
+        .toEqual([]);
+    }
+  }
+
+  private async listSeriousViolations(): Promise<string[]> {
+    const { violations } = await this.page.evaluate<axe.AxeResults>(
+      "new Promise(requestAnimationFrame).then(() => axe.run({ resultTypes: ['violations'] }))",
+    );
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  }
+
   async openPath(path = '/'): Promise<void> {
     await this.page.goto(this.origin + path);
   }
@@ -101,9 +124,10 @@ export class AppDriver {
   }
 
   /** From Projects. Ends in the project editor. */
-  async createProject({ name, kind, material }: ProjectEntry): Promise<void> {
+  async createProject({ name, notes, kind, material }: ProjectEntry): Promise<void> {
     await this.tapButton('New project');
     await this.getField('Name').fill(name);
+    if (notes) await this.getField('Notes').fill(notes);
     if (kind) await this.selectOption(kind);
     if (material) {
       await this.tapButton('Material: Add a material');

@@ -27,16 +27,13 @@ async function killBrowser(context: BrowserContext): Promise<void> {
   await closed;
 }
 
-export const test = base.extend<{ app: AppDriver; killableBrowser: KillableBrowser }, { server: WebServer }>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, provide) => {
-      const server = await serveWebApp();
-      await provide(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<{ server: WebServer; app: AppDriver; killableBrowser: KillableBrowser }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  async server({}, provide) {
+    const server = await serveWebApp();
+    await provide(server);
+    await server.close();
+  },
 
   /** Fails the test if the console shows an error. */
   async app({ page, server }, provide) {
