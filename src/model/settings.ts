@@ -6,6 +6,7 @@ export interface Settings {
   unit: Unit;
   safetyAccepted: boolean;
   schemaVersion: number;
+  /** Where the last offcut was stored. */
   lastLocation: string;
   lastExportAt: string | null;
 }

@@ -33,7 +33,7 @@ export function PiecePicture({
   const height = size.width === null ? BAR_HEIGHT : Math.max(MIN_EXTENT, size.width * scale);
   const lineCount = hasGrain ? Math.min(MAX_GRAIN_LINE_COUNT, Math.max(1, Math.floor(height / GRAIN_LINE_SPACING))) : 0;
   return (
-    <View aria-hidden style={[styles.frame, frame, referenceLength > 0 && styles.scaleFrame]}>
+    <View aria-hidden style={[styles.frame, frame]}>
       <View style={[styles.piece, { width, height }]}>
         {Array.from({ length: lineCount }, (_, index) => (
           <View key={index} style={styles.grainLine} />
@@ -43,8 +43,7 @@ export function PiecePicture({
   );
 }
 
-const useStyles = createThemedStyles(({ drawing, inset }) => ({
-  scaleFrame: { borderRadius: 4, backgroundColor: inset },
+const useStyles = createThemedStyles(({ drawing }) => ({
   frame: { alignItems: 'center', justifyContent: 'center' },
   piece: {
     justifyContent: 'space-evenly',

@@ -91,7 +91,8 @@ export function ImportPreviewScreen({
     const materialGroups = groupPartsByMaterial(parts);
     await importParts(workshop, { importId, projectId: project.id, groups: materialGroups });
     onImported();
-    showToast(`Imported ${formatCount(parts.length, 'part')} into ${formatCount(materialGroups.length, 'project')}`);
+    const destination = materialGroups.length > 1 ? ` into ${materialGroups.length} projects` : '';
+    showToast(`Imported ${formatCount(parts.length, 'part')}${destination}`);
   }
 
   const header = (

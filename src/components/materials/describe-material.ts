@@ -7,8 +7,8 @@ import type { MaterialInput } from '@/model/material';
 import type { IconName } from '../ui/icon';
 
 export const KIND_ICONS: Record<StockKind, IconName> = {
-  sheet: 'tablet-landscape-outline',
-  linear: 'reorder-three-outline',
+  sheet: 'grid-outline',
+  linear: 'reorder-four-outline',
 };
 
 export function describeMaterial({ kind, unit, thickness, kerf, edgeTrim, hasGrain }: MaterialInput): string {

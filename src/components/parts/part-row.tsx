@@ -18,6 +18,8 @@ interface PartRowProps {
   unit: Unit;
   index: number;
   partCount: number;
+  /** The longest part's length, so that bars are drawn to one scale. */
+  longestLength: number;
   mode: 'read' | 'edit' | 'reorder';
 }
 
@@ -44,11 +46,17 @@ function ReorderButtons({ part, index, partCount }: PartRowProps): ReactElement 
 }
 
 export function PartRow(props: PartRowProps): ReactElement {
-  const { part, unit, mode } = props;
+  const { part, unit, mode, longestLength } = props;
   const formatSize = useSizeFormatter();
   return (
     <ItemRow
-      leading={<PiecePicture size={part} hasGrain={part.grainLocked} />}
+      leading={
+        <PiecePicture
+          size={part}
+          hasGrain={part.grainLocked}
+          referenceLength={part.width === null ? longestLength : 0}
+        />
+      }
       title={part.label}
       caption={joinDetails(formatSize(part, unit), part.grainLocked && 'grain locked')}
       trailing={mode !== 'reorder' && <Text variant="strong">× {part.quantity}</Text>}

@@ -21,7 +21,7 @@ function Legend({ view }: { view: LayoutView }): ReactElement {
       {groupPlacedParts(view.placedParts).map(([{ part, partNumber }, ...others]) => (
         <Row key={part.id} alignsTop>
           <Text variant="label" style={styles.partNumber}>
-            {partNumber}
+            #{partNumber}
           </Text>
           <Flexible>
             <Caption color="text">
@@ -90,6 +90,6 @@ export function StepRow({ instruction }: { instruction: StepInstruction }): Reac
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: SPACING.lg },
-  partNumber: { minWidth: 18, flexShrink: 0 },
+  partNumber: { minWidth: 26, flexShrink: 0 },
   toggle: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

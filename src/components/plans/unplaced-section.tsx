@@ -59,7 +59,7 @@ export function UnplacedSection({
   const isCurrent = advice[0].explanation !== null;
   const pieceCount = sumBy(advice, ({ count }) => count);
   return (
-    <Section title="Unplaced parts" caption={`${formatCount(pieceCount, 'piece')} found no room on your stock`}>
+    <Section title="Unplaced parts" caption={`${formatCount(pieceCount, 'piece')} can’t be cut from your stock`}>
       {isCurrent && (
         <ButtonRow>
           <Button

@@ -93,6 +93,7 @@ export function ProjectEditor({ detail }: { detail: ProjectDetail }): ReactEleme
       <Button label="Add parts" icon="add" variant="secondary" onPress={() => setIsEntryOpen(true)} />
     </ButtonRow>
   );
+  const longestLength = parts.reduce((longest, part) => Math.max(longest, part.length), 0);
   const reorderAction =
     listMode === 'edit'
       ? { label: 'Reorder', onPress: () => setListMode('reorder') }
@@ -114,6 +115,7 @@ export function ProjectEditor({ detail }: { detail: ProjectDetail }): ReactEleme
             unit={material.unit}
             index={index}
             partCount={parts.length}
+            longestLength={longestLength}
             mode={isEditable ? listMode : 'read'}
           />
         )}

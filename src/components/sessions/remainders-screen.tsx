@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { useCommand } from '@/hooks/use-command';
 import { useSettings } from '@/hooks/use-settings';
-import { listCutStock } from '@/lib/plan/remainders';
+import { type CutStock, listCutStock, type SessionOutcome } from '@/lib/plan/remainders';
 import { formatCount } from '@/lib/text/phrases';
 import { toggleMember } from '@/model/collections';
 import { MAX_NAME_LENGTH } from '@/model/limits';
@@ -22,24 +22,25 @@ import { CutStockCard } from './cut-stock-card';
 import type { SessionProps } from './session-loader';
 import { useStepCommands } from './step-controls';
 
-const ABANDON_INTRODUCTION = 'Uncut stock goes back to your inventory. Tick what you are keeping of the rest.';
-
 const WORDING = {
-  complete: {
-    title: 'Remainders',
-    button: 'Confirm',
-    introduction: 'Every cut is done. Tick the leftovers worth keeping.',
-  },
-  abandon: { title: 'Abandon cutting', button: 'Abandon', introduction: ABANDON_INTRODUCTION },
-  delete: { title: 'Delete project', button: 'Delete', introduction: ABANDON_INTRODUCTION },
+  complete: { title: 'Remainders', button: 'Confirm' },
+  abandon: { title: 'Abandon cutting', button: 'Abandon' },
+  delete: { title: 'Delete project', button: 'Delete' },
 };
+
+function getIntroduction(outcome: SessionOutcome, cutStock: CutStock[]): string {
+  if (cutStock.length === 0) return 'Nothing is cut yet, so all of the reserved stock is released.';
+  const situation = outcome === 'completed' ? 'Every cut is done.' : 'Uncut stock goes back to your inventory.';
+  const hasRemainders = cutStock.some(({ options }) => options.length > 0);
+  return `${situation} ${hasRemainders ? 'Tick the leftovers worth keeping.' : 'Nothing is left over.'}`;
+}
 
 export function RemaindersScreen({
   session,
   views,
   purpose,
 }: SessionProps & { purpose: keyof typeof WORDING }): ReactElement {
-  const { title, button, introduction } = WORDING[purpose];
+  const { title, button } = WORDING[purpose];
   const isCompleting = purpose === 'complete';
   const outcome = isCompleting ? 'completed' : 'abandoned';
   const cutStock = useMemo(() => listCutStock(views, session, outcome), [views, session, outcome]);
@@ -48,7 +49,8 @@ export function RemaindersScreen({
   const [location, setLocation] = useState(useSettings().lastLocation);
   const [wholeStockIds, setWholeStockIds] = useState<string[]>([]);
   const [toggledKeys, setToggledKeys] = useState<string[]>([]);
-  const keptKeys = cutStock
+  const stockWithRemainders = cutStock.filter(({ options }) => options.length > 0);
+  const keptKeys = stockWithRemainders
     .filter(({ view }) => !wholeStockIds.includes(view.stock.id))
     .flatMap(({ options }) => options)
     .filter(({ key, isKeptByDefault }) => isKeptByDefault !== toggledKeys.includes(key))
@@ -67,10 +69,8 @@ export function RemaindersScreen({
 
   const header = (
     <Card>
-      <Text color="neutral">
-        {cutStock.length > 0 ? introduction : 'Nothing is cut yet, so all of the reserved stock is released.'}
-      </Text>
-      {cutStock.length > 0 && (
+      <Text color="neutral">{getIntroduction(outcome, cutStock)}</Text>
+      {stockWithRemainders.length > 0 && (
         <TextField
           label="Where you will store them"
           placeholder="e.g. Left rack"
@@ -112,7 +112,7 @@ export function RemaindersScreen({
       }
     >
       <VirtualCardList
-        items={cutStock}
+        items={isCompleting ? stockWithRemainders : cutStock}
         keyExtractor={({ view }) => view.layout.id}
         header={header}
         renderItem={(item) => {

@@ -3,7 +3,6 @@ import { type ReactElement, useMemo } from 'react';
 import type { Tone } from '@/constants/theme';
 import { getLayoutTitle, type LayoutView } from '@/lib/plan/layout-view';
 import { buildStepInstructions, type ResultingPiece } from '@/lib/plan/step-instructions';
-import { joinDetails } from '@/lib/text/phrases';
 
 import { LayoutDiagram } from '../diagram/layout-diagram';
 import { CutMarker } from '../diagram/overlays';
@@ -36,11 +35,12 @@ function Measurement({ text }: { text: string }): ReactElement {
 export function StepCard({ view, order }: { view: LayoutView; order: number }): ReactElement {
   const instructions = useMemo(() => buildStepInstructions(view), [view]);
   const { step, action, measurement, reference, pickUp, results } = instructions[order - view.steps[0].order];
+  const source = step === view.steps[0] ? view.stock.location : getLayoutTitle([view]);
   return (
     <>
       <Card>
         <Column gap="none">
-          <Caption>{joinDetails('Pick up', getLayoutTitle([view]), view.stock.location)}</Caption>
+          <Caption>Pick up{source && `, from ${source}`}</Caption>
           <Text variant="strong">{pickUp}</Text>
         </Column>
         <LayoutDiagram view={view} renderOverlay={(drawing) => <CutMarker drawing={drawing} step={step} />} />

@@ -40,9 +40,14 @@ export function AddStockScreen({
   const [material, setMaterial] = useMaterialChoice(materials);
   const [origin, setOrigin] = useState(initialOrigin);
   const [addedOffcuts, setAddedOffcuts] = useState<StockItem[]>([]);
+  const getDefaultLocation = (type: StockInput['origin']): string => (type === 'offcut' ? lastLocation : '');
   const form = useForm<StockValues, unknown, StockInput>({
     resolver: material && createStockResolver(material, origin),
-    defaultValues: { ...EMPTY_SIZE, hasGrain: material?.hasGrain ?? false, location: lastLocation },
+    defaultValues: {
+      ...EMPTY_SIZE,
+      hasGrain: material?.hasGrain ?? false,
+      location: getDefaultLocation(initialOrigin),
+    },
   });
   const markSaved = useUnsavedGuard(
     useWatch({ control: form.control, compute: ({ length, width }) => `${length}${width}` !== '' }),
@@ -53,6 +58,12 @@ export function AddStockScreen({
     setMaterial(newMaterial);
     setAddedOffcuts([]);
     form.setValue('hasGrain', newMaterial.hasGrain);
+  }
+
+  function changeOrigin(newOrigin: StockInput['origin']): void {
+    if (form.getValues('location') === getDefaultLocation(origin))
+      form.setValue('location', getDefaultLocation(newOrigin));
+    setOrigin(newOrigin);
   }
 
   const submitForm = form.handleSubmit((input) =>
@@ -87,7 +98,7 @@ export function AddStockScreen({
       >
         <Card>
           <MaterialPicker materialId={material?.id ?? null} onChange={changeMaterial} />
-          <SegmentedControl label="Type of stock" options={ORIGIN_LABELS} value={origin} onChange={setOrigin} />
+          <SegmentedControl label="Type of stock" options={ORIGIN_LABELS} value={origin} onChange={changeOrigin} />
         </Card>
         {material && addedOffcuts.length > 0 && (
           <Notice

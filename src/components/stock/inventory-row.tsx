@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useSizeFormatter } from '@/hooks/use-settings';
+import { createThemedStyles } from '@/hooks/use-theme';
 import { UNIT_SIZES } from '@/lib/length/written-unit';
 import { joinDetails } from '@/lib/text/phrases';
 import type { StockKind } from '@/model/enums';
@@ -19,18 +21,21 @@ const REFERENCE_MILLIMETRES: Record<StockKind, number> = { sheet: 2440, linear: 
 
 export function InventoryRow({ line }: { line: InventoryLine }): ReactElement {
   const { piece, quantity, material, reservedForName } = line;
+  const styles = useStyles();
   const formatSize = useSizeFormatter();
   const status = getStockBadge(piece);
   const referenceLength = (REFERENCE_MILLIMETRES[material.kind] * UNIT_SIZES.mm) / UNIT_SIZES[material.unit];
   return (
     <ItemRow
       leading={
-        <PiecePicture
-          size={piece}
-          hasGrain={piece.grain === 'along_length'}
-          frame={PICTURE_FRAME}
-          referenceLength={referenceLength}
-        />
+        <View style={styles.backdrop}>
+          <PiecePicture
+            size={piece}
+            hasGrain={piece.grain === 'along_length'}
+            frame={PICTURE_FRAME}
+            referenceLength={referenceLength}
+          />
+        </View>
       }
       title={formatSize(piece, material.unit)}
       caption={joinDetails(material.name, piece.location)}
@@ -45,3 +50,7 @@ export function InventoryRow({ line }: { line: InventoryLine }): ReactElement {
     </ItemRow>
   );
 }
+
+const useStyles = createThemedStyles(({ inset }) => ({
+  backdrop: { borderRadius: 4, backgroundColor: inset },
+}));

@@ -16,7 +16,9 @@ interface ExpandableRowsProps<Item> {
 
 /** A card with the first rows of a list that may be long, and a button for more. */
 export function ExpandableRows<Item>({ items, initialCount, renderItem }: ExpandableRowsProps<Item>): ReactElement {
-  const [shownCount, setShownCount] = useState(initialCount);
+  const [rowLimit, setRowLimit] = useState(initialCount);
+  // A button for one more row would take that row's room.
+  const shownCount = items.length === rowLimit + 1 ? items.length : rowLimit;
   const hiddenCount = items.length - shownCount;
   return (
     <RowGroup>
@@ -25,7 +27,7 @@ export function ExpandableRows<Item>({ items, initialCount, renderItem }: Expand
         <Button
           label={`Show more (${formatInteger(hiddenCount)})`}
           variant="link"
-          onPress={() => setShownCount(shownCount + ROWS_PER_EXPANSION)}
+          onPress={() => setRowLimit(rowLimit + ROWS_PER_EXPANSION)}
         />
       )}
     </RowGroup>

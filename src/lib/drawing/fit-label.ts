@@ -22,7 +22,7 @@ const LINE_HEIGHT = 1.15;
 /** From the middle of a line down to its baseline, in ems. */
 export const BASELINE_OFFSET = 0.35;
 const SIDE_PADDING = 0.25;
-const MIN_TRUNCATED_LENGTH = 7;
+const MIN_TRUNCATED_LENGTH = 10;
 
 /** Upper estimates in ems. SVG offers no text measurement before rendering. */
 function estimateTextWidth(text: string): number {
@@ -44,9 +44,21 @@ function layOutLines(lines: string[], box: Box, fontSize: number, isVertical: bo
   });
 }
 
-/** Lays `lines` out in `box`, horizontally where possible, or returns null where they do not fit. */
-export function fitLines(lines: string[], box: Box, fontSize: number): TextLine[] | null {
-  return layOutLines(lines, box, fontSize, false) ?? layOutLines(lines, box, fontSize, true);
+/** Lays out the first of `options` that fits `box`, trying all horizontally before any vertically. */
+export function fitFirstOption(options: string[][], box: Box, fontSize: number): TextLine[] | null {
+  for (const isVertical of [false, true]) {
+    for (const lines of options) {
+      const fitted = layOutLines(lines, box, fontSize, isVertical);
+      if (fitted) return fitted;
+    }
+  }
+  return null;
+}
+
+export function wrapInTwo(text: string): string[] {
+  const words = text.split(' ');
+  const middle = Math.ceil(words.length / 2);
+  return [words.slice(0, middle).join(' '), words.slice(middle).join(' ')].filter(Boolean);
 }
 
 /** Shortens `text` to the longer side of `box`, but never so far that it is unrecognisable. */

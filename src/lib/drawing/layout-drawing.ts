@@ -4,7 +4,7 @@ import type { Rectangle, Size } from '@/model/geometry';
 import { formatCompactSize, formatLength, formatSize } from '../length/format-length';
 import { listRegions, type Region } from '../plan/area-breakdown';
 import { getLayoutTitle, getStockRectangle, type LayoutView, type PlacedPart, toSize } from '../plan/layout-view';
-import { BASELINE_OFFSET, type Box, fitLines, type TextLine, truncateToBox } from './fit-label';
+import { BASELINE_OFFSET, type Box, fitFirstOption, type TextLine, truncateToBox, wrapInTwo } from './fit-label';
 
 // The screen and the PDF both draw from this model. All of its measures are in points.
 
@@ -35,7 +35,7 @@ export interface LayoutDrawing {
 
 /** In multiples of the font size. */
 const MARGIN = 1.8;
-const BAR_HEIGHT = 4.4;
+const BAR_HEIGHT = 5;
 const CALLOUT_SPACING = 2.4;
 const GRAIN_ARROW_LENGTH = 3;
 
@@ -59,16 +59,17 @@ function fitRegionLabel(region: Region, box: Box, view: LayoutView, fontSize: nu
 
   const name = placedPart?.part.label ?? 'Leftover';
   const size = formatCompactSize(placedPart?.part ?? toSize(rectangle, view.material.kind), view.material.unit);
-  const fullLabel = fitLines([name, size], box, fontSize) ?? fitLines([`${name} · ${size}`], box, fontSize);
-  if (fullLabel) return fullLabel;
+  const fullOptions = [[name, size], [...wrapInTwo(name), size], [`${name} · ${size}`]];
+  const fullLabel = fitFirstOption(fullOptions, box, fontSize);
+  if (fullLabel || !placedPart) return fullLabel ?? fitFirstOption([[size]], box, fontSize) ?? [];
 
-  const shortName = placedPart ? String(placedPart.partNumber) : size;
-  const numberedName = placedPart && truncateToBox(`${shortName} ${name}`, box, fontSize);
-  const lines =
-    (numberedName
-      ? (fitLines([numberedName, size], box, fontSize) ?? fitLines([numberedName], box, fontSize))
-      : null) ?? fitLines([shortName], box, fontSize * NUMBER_FONT_RATIO);
-  return lines ?? [];
+  const number = `#${placedPart.partNumber}`;
+  const shortName = truncateToBox(`${number} ${name}`, box, fontSize);
+  return (
+    fitFirstOption([[shortName, size], [number, size], [shortName]], box, fontSize) ??
+    fitFirstOption([[number]], box, fontSize * NUMBER_FONT_RATIO) ??
+    []
+  );
 }
 
 /** A part that is too small even for its number gets the number below the drawing, on a leader line. */
@@ -94,7 +95,7 @@ function buildCallouts(regions: DrawnRegion[], stockBox: Box, fontSize: number):
     const x = Math.min(Math.max(target.x, minX), maxX);
     minX = x + spacing;
     path += `M${target.x} ${target.y}L${x} ${top}`;
-    lines.push({ text: String(target.partNumber), x, y: top + fontSize, fontSize, isBold: true, isVertical: false });
+    lines.push({ text: `#${target.partNumber}`, x, y: top + fontSize, fontSize, isBold: true, isVertical: false });
   });
   return { lines, path };
 }
@@ -128,7 +129,7 @@ export function buildLayoutDrawing(view: LayoutView, options: DrawingOptions): L
     const box = toBox(region.rectangle);
     return { ...region, box, lines: hasLabels ? fitRegionLabel(region, box, view, fontSize) : [] };
   });
-  const callouts = buildCallouts(regions, stockBox, fontSize);
+  const callouts = buildCallouts(hasLabels ? regions : [], stockBox, fontSize);
   const calloutsBottom = margin + stockBox.height + (callouts.lines.length > 0 ? margin : 0) + OUTLINE_ALLOWANCE;
   const grain =
     stock.grain === 'along_length' && stock.width !== null

@@ -73,7 +73,7 @@ function renderTable(headers: string[], rows: Cell[][]): Markup {
 
 function renderPartsTable(lines: { partNumber: number; part: SnapshotPart; count: number }[], unit: Unit): Markup {
   const rows = lines.map(({ partNumber, part, count }) => [
-    renderUnbroken(partNumber),
+    renderUnbroken(`#${partNumber}`),
     part.label,
     renderUnbroken(joinDetails(formatSize(part, unit), part.grainLocked && 'grain locked')),
     count,

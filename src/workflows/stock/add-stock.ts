@@ -77,7 +77,7 @@ async function insertBatch(
   }
 
   await transaction.stock.save(pieces);
-  if (input.location) await updateSettings(transaction, { lastLocation: input.location });
+  if (input.origin === 'offcut') await updateSettings(transaction, { lastLocation: input.location });
   return pieces;
 }
 
