@@ -31,5 +31,8 @@ export function createStore(context: WorkflowContext): Store<RootState> {
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   context.repository.subscribe((changedTables) => store.dispatch(api.util.invalidateTags(changedTables)));
+  // Loading these now lets the first screen mount with its data instead of a skeleton.
+  store.dispatch(api.util.prefetch('projects', ''));
+  store.dispatch(api.util.prefetch('isBackupDue', undefined));
   return store;
 }

@@ -1,33 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { PRESS_SPRING, PRESSED_SCALE } from '@/constants/motion';
+import { PRESSED_SCALE } from '@/constants/motion';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_FADE = 0.25;
-
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
-  size?: keyof typeof PRESSED_SCALE;
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Anything that can be tapped. It shrinks and fades a little while pressed. */
-export function Touchable({ size = 'control', role = 'button', style, ...props }: TouchableProps): ReactElement {
-  const pressAmount = useSharedValue(0);
-  const shrinkage = 1 - PRESSED_SCALE[size];
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: 1 - PRESSED_FADE * pressAmount.get(),
-    transform: [{ scale: 1 - shrinkage * pressAmount.get() }],
-  }));
-  return (
-    <AnimatedPressable
-      {...props}
-      role={role}
-      style={[style, pressStyle]}
-      onPressIn={() => pressAmount.set(withSpring(1, PRESS_SPRING))}
-      onPressOut={() => pressAmount.set(withSpring(0, PRESS_SPRING))}
-    />
-  );
+/** Anything that can be tapped. It fades and shrinks a little while pressed. */
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  return <Pressable role="button" {...props} style={({ pressed }) => [style, pressed && styles.pressed]} />;
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65, transform: [{ scale: PRESSED_SCALE.surface }] },
+});

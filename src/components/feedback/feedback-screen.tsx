@@ -62,6 +62,7 @@ export function FeedbackScreen(): ReactElement {
     <Screen
       title="Feedback"
       caption="Only what you see here is sent"
+      hasFields
       footer={
         <Button
           label={isRunning ? 'Sending…' : 'Send'}

@@ -38,7 +38,7 @@ export function FormScreen<Values extends FieldValues, Input>({
   const submitForm = form.handleSubmit((input) => runTask((workshop) => onSave(workshop, input)));
   return (
     <FormProvider {...form}>
-      <Screen {...frame} footer={<Button label={saveLabel} isLarge onPress={submitForm} />} />
+      <Screen {...frame} hasFields footer={<Button label={saveLabel} isLarge onPress={submitForm} />} />
     </FormProvider>
   );
 }

@@ -1,7 +1,6 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { useWhileFocused } from '@/hooks/use-while-focused';
 import { useHistoryInfiniteQuery } from '@/store/api';
 import type { HistoryFilter } from '@/workflows/history';
 
@@ -37,8 +36,7 @@ function NoEntries({ isSearching }: { isSearching: boolean }): ReactElement {
 export function HistoryScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [scope, setScope] = useState<HistoryFilter['scope']>('everything');
-  // Every command adds an event, so a hidden History would reload after each one.
-  const query = useHistoryInfiniteQuery(useIsFocused() ? { searchText, scope } : skipToken);
+  const query = useHistoryInfiniteQuery(useWhileFocused({ searchText, scope }));
   const events = query.error ? undefined : query.data?.pages.flat();
   return (
     <ScreenFrame title="History" placement="tab">

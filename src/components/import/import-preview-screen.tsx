@@ -141,6 +141,7 @@ export function ImportPreviewScreen({
       }
     >
       <VirtualRowGroup
+        hasFields
         items={parts}
         keyExtractor={({ line }) => String(line)}
         renderItem={(item) => <PreviewPartRow item={item} />}

@@ -74,6 +74,7 @@ export function ImportScreen({ detail }: { detail: ProjectDetail }): ReactElemen
   return (
     <Screen
       title="Import parts"
+      hasFields
       caption={detail.project.name}
       footer={
         <Button

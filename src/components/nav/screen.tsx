@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { forwardRef, type ReactElement, type ReactNode } from 'react';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/theme';
@@ -11,6 +11,9 @@ import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
 /** Room under the focused field for its echo, its error and the fraction keys. */
 const KEYBOARD_CLEARANCE = 170;
+const DRAW_DISTANCE = 150;
+/** Rows are short, so the first screenful is drawn in one layout pass instead of two rows at a time. */
+const ROW_DRAWING = { initialDrawBatchSize: 10 };
 const FLOATING_BUTTON_CLEARANCE = 96;
 
 const FormScrollView = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(function FormScrollView(props, ref) {
@@ -25,17 +28,24 @@ const FormScrollView = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(f
   );
 });
 
-export function Screen({ children, ...frame }: ScreenFrameProps): ReactElement {
+interface FormAware {
+  /** Keeps the focused field and its error above the keyboard. It makes a screen slower to open. */
+  hasFields?: boolean;
+}
+
+export function Screen({ hasFields, children, ...frame }: ScreenFrameProps & FormAware): ReactElement {
+  const Scroller = hasFields ? FormScrollView : ScrollView;
   return (
     <ScreenFrame {...frame}>
-      <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <Scroller tabIndex={0} contentContainerStyle={styles.content}>
         <Column gap="lg">{children}</Column>
-      </FormScrollView>
+      </Scroller>
     </ScreenFrame>
   );
 }
 
-interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'getItemType' | 'onEndReached'> {
+interface VirtualListProps<Item>
+  extends FormAware, Pick<FlashListProps<Item>, 'keyExtractor' | 'getItemType' | 'onEndReached' | 'overrideProps'> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
   header?: ReactNode;
@@ -48,6 +58,7 @@ export function VirtualList<Item>({
   renderItem,
   header,
   trailer,
+  hasFields,
   ...props
 }: VirtualListProps<Item>): ReactElement {
   return (
@@ -55,8 +66,11 @@ export function VirtualList<Item>({
       {...props}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
-      renderScrollComponent={FormScrollView}
+      renderScrollComponent={hasFields ? FormScrollView : undefined}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
+      drawDistance={DRAW_DISTANCE}
       // Anchoring would keep a newly added first row scrolled out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
@@ -83,6 +97,7 @@ export function VirtualRowGroup<Item>({ renderItem, ...props }: VirtualListProps
   return (
     <VirtualList
       {...props}
+      overrideProps={ROW_DRAWING}
       renderItem={(item, index) => (
         <RowGroupCell isFirst={index === 0} isLast={index === lastIndex}>
           {renderItem(item, index)}

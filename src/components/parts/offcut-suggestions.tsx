@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { showErrorToast, showToast } from '@/hooks/toast';
 import { useCommand } from '@/hooks/use-command';
+import { useWhileFocused } from '@/hooks/use-while-focused';
 import { formatSize } from '@/lib/length/format-length';
 import { formatCount, formatInteger } from '@/lib/text/phrases';
 import type { Unit } from '@/model/enums';
@@ -93,7 +94,7 @@ function SuggestionRow({ suggestion, unit }: { suggestion: PartSuggestions; unit
 
 /** Which of a project's parts fit which offcuts. It shows nothing until there is something to say. */
 export function OffcutSuggestions({ projectId, unit }: { projectId: string; unit: Unit }): ReactElement | null {
-  const { data: suggestions } = useOffcutSuggestionsQuery(projectId);
+  const { data: suggestions } = useOffcutSuggestionsQuery(useWhileFocused(projectId));
   if (!suggestions?.length) return null;
 
   const fittingCount = suggestions.filter(({ fitCount }) => fitCount > 0).length;

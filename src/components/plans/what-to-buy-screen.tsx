@@ -34,7 +34,7 @@ export function WhatToBuyScreen({ detail }: { detail: ProjectDetail }): ReactEle
   });
 
   return (
-    <Screen title="What to buy" caption={`${material.name} for ${project.name}`}>
+    <Screen title="What to buy" hasFields caption={`${material.name} for ${project.name}`}>
       <Section title="Sizes that your shop sells">
         <Card>
           <ChipGroup>

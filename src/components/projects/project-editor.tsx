@@ -107,6 +107,7 @@ export function ProjectEditor({ detail }: { detail: ProjectDetail }): ReactEleme
       footer={<NextActionButton projectId={project.id} action={detail.nextAction} hasUnaddedPart={hasUnaddedPart} />}
     >
       <VirtualRowGroup
+        hasFields
         items={parts}
         keyExtractor={(part) => part.id}
         renderItem={(part, index) => (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useDialogs } from '@/hooks/use-dialogs';
+import { useWhileFocused } from '@/hooks/use-while-focused';
 import { formatDate } from '@/lib/text/dates';
 import { formatCount } from '@/lib/text/phrases';
 import type { Project } from '@/model/project';
@@ -64,7 +65,7 @@ function ProjectRow({
 }
 
 function BackupReminder(): ReactElement | null {
-  if (!useIsBackupDueQuery().data) return null;
+  if (!useIsBackupDueQuery(useWhileFocused(undefined)).data) return null;
   return (
     <Notice
       icon="shield-outline"
@@ -95,7 +96,7 @@ function NoProjects({ isSearching }: { isSearching: boolean }): ReactElement {
 
 export function ProjectsScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const query = useProjectsQuery(searchText);
+  const query = useProjectsQuery(useWhileFocused(searchText));
   const { showMenu } = useDialogs();
   const listMenuOptions = useProjectMenu();
   const items = query.error ? undefined : query.data;

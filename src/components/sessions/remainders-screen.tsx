@@ -112,6 +112,7 @@ export function RemaindersScreen({
       }
     >
       <VirtualCardList
+        hasFields
         items={isCompleting ? stockWithRemainders : cutStock}
         keyExtractor={({ view }) => view.layout.id}
         header={header}

@@ -86,6 +86,7 @@ export function AddStockScreen({
     <FormProvider {...form}>
       <Screen
         title="Add stock"
+        hasFields
         headerAction={addedOffcuts.length > 0 ? { label: 'Finish', onPress: goBack } : undefined}
         footer={
           <Button

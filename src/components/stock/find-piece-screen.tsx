@@ -86,7 +86,7 @@ function SizeSearch({ material }: { material: Material }): ReactElement {
 export function FindPieceScreen({ materials }: { materials: Material[] }): ReactElement {
   const [material, setMaterial] = useMaterialChoice(materials);
   return (
-    <Screen title="Find a piece" caption="Have I a piece for this?">
+    <Screen title="Find a piece" hasFields caption="Have I a piece for this?">
       <Card>
         <MaterialPicker materialId={material?.id ?? null} onChange={setMaterial} />
       </Card>

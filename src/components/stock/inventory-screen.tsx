@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { useWhileFocused } from '@/hooks/use-while-focused';
 import { formatCount } from '@/lib/text/phrases';
 import { useInventoryQuery, useMaterialsQuery } from '@/store/api';
 import type { InventoryFilter } from '@/workflows/stock/list-inventory';
@@ -64,7 +65,7 @@ export function InventoryScreen(): ReactElement {
     ...chosenFilter,
     materialId: materials.find(({ id }) => id === chosenFilter.materialId)?.id ?? null,
   };
-  const query = useInventoryQuery(filter);
+  const query = useInventoryQuery(useWhileFocused(filter));
   const inventory = query.error ? undefined : query.data;
   const lines = inventory?.lines ?? [];
 

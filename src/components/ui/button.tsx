@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
+import { SpringPressable } from '../anim/spring-pressable';
 import { Touchable } from '../anim/touchable';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -46,8 +47,9 @@ export function Button({
   const styles = useStyles();
   const { gradients } = useTheme();
   const color = isDisabled ? 'neutral' : TEXT_COLORS[variant];
+  const Container = isLarge ? SpringPressable : Touchable;
   return (
-    <Touchable
+    <Container
       onPress={onPress}
       disabled={isDisabled || isBusy}
       style={[styles.button, styles[variant], isLarge && styles.large, isDisabled && styles.disabled]}
@@ -62,7 +64,7 @@ export function Button({
       <Text variant={isLarge ? 'heading' : 'strong'} color={color} isCentered>
         {label}
       </Text>
-    </Touchable>
+    </Container>
   );
 }
 

@@ -11,7 +11,7 @@ export function Card({ onPress, children }: PropsWithChildren<{ onPress?: () => 
   const style = [styles.surface, styles.padded];
   if (!onPress) return <View style={style}>{children}</View>;
   return (
-    <Touchable size="surface" onPress={onPress} style={style}>
+    <Touchable onPress={onPress} style={style}>
       {children}
     </Touchable>
   );

@@ -50,7 +50,6 @@ export function ItemRow(props: ItemRowProps): ReactElement {
     <View style={styles.row}>
       {onPress ? (
         <Touchable
-          size="surface"
           role={isCheckbox ? 'checkbox' : 'button'}
           aria-checked={isChecked}
           onPress={onPress}

@@ -22,7 +22,6 @@ export function SwitchRow({ label, caption, leading, value, onChange }: SwitchRo
   const styles = useStyles();
   return (
     <Touchable
-      size="surface"
       role="switch"
       aria-label={label}
       accessibilityHint={caption}

@@ -93,7 +93,6 @@ export function PickerField({ label, value, placeholder, error, onPress }: Picke
         {label}
       </Text>
       <Touchable
-        size="surface"
         aria-label={`${label}: ${value ?? placeholder}`}
         onPress={onPress}
         style={[styles.box, styles.picker, error !== undefined && styles.invalid]}
