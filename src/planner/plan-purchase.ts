@@ -1,10 +1,14 @@
 import { getArea } from '@/model/geometry';
 
-import { createProblem, sumQuantities } from './problem/problem';
+import { createProblem } from './problem/create-problem';
+import { sumQuantities } from './problem/problem';
 import { StrategySearch } from './strategies/strategy-search';
 import { createSearchContext, SEARCH_DEADLINE, type SearchContext } from './task/search-context';
 import { reportProgress, type Task } from './task/work-meter';
 import type { PlanningJob, PlanningOptions, PurchaseResult, SlicedTask, StockShape } from './types';
+
+/** Where there are several shop sizes, the rest of the budget chooses between them. */
+const COUNT_SHARE = 0.6;
 
 function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], context: SearchContext): Task<PurchaseResult> {
   const { meter } = context;
@@ -17,7 +21,7 @@ function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], context: Sea
   );
   const search = new StrategySearch(problem, context);
   const hasChoice = shopSizes.length > 1;
-  yield* search.minimizeNewCount(meter.splitDeadline(SEARCH_DEADLINE, hasChoice ? 0.6 : 1));
+  yield* search.minimizeNewCount(meter.splitDeadline(SEARCH_DEADLINE, hasChoice ? COUNT_SHARE : 1));
   if (hasChoice && search.getBestScore().newCount > 0) yield* search.minimizeWaste(SEARCH_DEADLINE);
   const plan = yield* search.pool.choosePlan('fewer_new');
 

@@ -1,6 +1,6 @@
 import type { GetPatternCost } from '../local-search/anneal';
 import { type Problem, sumQuantities } from '../problem/problem';
-import { listItems, type Pattern } from '../solution/cut-tree';
+import { type CutNode, listItems, type Pattern } from '../solution/cut-tree';
 import type { Task, WorkMeter } from '../task/work-meter';
 import { type Column, Simplex } from './simplex';
 
@@ -74,10 +74,15 @@ export class PatternProgram {
     return this.simplex.getObjective();
   }
 
-  *addPatterns(patterns: Iterable<Pattern>, meter: WorkMeter): Task {
+  /** Adds a column for each distinct pattern and solves the program again. */
+  *addPatterns(patterns: readonly Pattern[], meter: WorkMeter): Task {
     const { items, bins } = this.problem;
+    const addedRoots = new Set<CutNode>();
     for (const pattern of patterns) {
       const { binIndex, root } = pattern;
+      if (meter.spend(2)) yield;
+      if (addedRoots.has(root)) continue;
+      addedRoots.add(root);
       const countsByRow = new Map([[items.length + binIndex, 1]]);
       if (bins[binIndex].isNew) countsByRow.set(this.newCountRow, 1);
       for (const itemIndex of listItems(root)) countsByRow.set(itemIndex, (countsByRow.get(itemIndex) ?? 0) + 1);

@@ -1,6 +1,6 @@
 import type { Task, WorkMeter } from '../task/work-meter';
 
-export const TOLERANCE = 1e-7;
+const TOLERANCE = 1e-7;
 /** Pricing stops at the first improving column once it has seen this many. */
 const PRICING_WINDOW = 40;
 /** Guards against cycling, which the perturbed right-hand sides already make unlikely. */

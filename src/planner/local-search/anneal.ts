@@ -22,16 +22,26 @@ export interface Objective {
 
 /** Copying the best packing takes time in proportion to its pieces, so a large one is copied less often. */
 const PIECES_PER_SNAPSHOT_DELAY = 16;
+const MIN_IMPROVEMENT = 1e-9;
 
-const getNegatedItemArea: GetPatternCost = (root) => -root.itemArea;
+/** The work units of one `getCost` on `root`. */
+export function getCostWork(root: CutNode | null): number {
+  return root ? 30 + 3 * root.itemCount : 0;
+}
 
-function getCostChange(pieces: readonly Piece[], getCost: GetPatternCost): number {
+/** The change in cost since the last commit. It is infinite where the priority cost changed. */
+function evaluateMove(pieces: readonly Piece[], { getCost, getPriorityCost }: Objective): number {
+  let priorityChange = 0;
   let change = 0;
   for (let index = 0; index < pieces.length; index++) {
-    const { root, committedRoot, bin } = pieces[index];
-    change += (root ? getCost(root, bin) : 0) - (committedRoot ? getCost(committedRoot, bin) : 0);
+    const piece = pieces[index];
+    const { root, committedRoot, bin } = piece;
+    if (root) priorityChange += getPriorityCost(root, bin);
+    if (committedRoot) priorityChange -= getPriorityCost(committedRoot, bin);
+    piece.cost = root ? getCost(root, bin) : 0;
+    change += piece.cost - piece.committedCost;
   }
-  return change;
+  return priorityChange === 0 ? change : priorityChange * Infinity;
 }
 
 /** Simulated annealing from `patterns` until `deadline`. Returns the best patterns seen, all within `limits`. */
@@ -44,56 +54,39 @@ export function* anneal(
   { meter, random }: SearchContext,
 ): Task<Pattern[]> {
   if (meter.progress >= deadline) return patterns;
-  const { getCost, getPriorityCost, startTemperature, endTemperature, mayUnplace } = objective;
+  const { getCost, startTemperature, endTemperature, mayUnplace } = objective;
   const packing = yield* createPacking(problem, patterns, limits, meter);
   for (const piece of packing.pieces) {
-    if (piece.root) piece.cost = getCost(piece.root, piece.bin);
+    if (piece.root) piece.committedCost = getCost(piece.root, piece.bin);
     if (meter.spend(getCostWork(piece.root))) yield;
   }
   const move = new RuinRecreateMove(packing, objective.moves, random);
   const start = meter.progress;
-  const proposedCosts: number[] = [];
   let bestPatterns = patterns;
-  /** The current cost less that of `bestPatterns`. */
-  let excessCost = 0;
+  let costAboveBest = 0;
   let snapshotDelay = 0;
 
   while (meter.progress < deadline) {
     const cooling = (endTemperature / startTemperature) ** ((meter.progress - start) / (deadline - start));
     const tolerance = startTemperature * cooling * random.nextExponential();
-    const isComplete = move.propose(mayUnplace ? tolerance : 0);
+    const isFeasible = move.propose(mayUnplace ? tolerance : 0);
     const pieces = packing.touchedPieces;
+    const change = isFeasible ? evaluateMove(pieces, objective) : Infinity;
     let work = move.work;
-    let change = Infinity;
-    if (isComplete) {
-      const priorityChange =
-        (mayUnplace ? 0 : getCostChange(pieces, getNegatedItemArea)) || getCostChange(pieces, getPriorityCost);
-      if (priorityChange <= 0) change = priorityChange < 0 ? -Infinity : 0;
-      for (let index = 0; index < pieces.length && priorityChange <= 0; index++) {
-        const { root, bin, cost } = pieces[index];
-        proposedCosts[index] = root ? getCost(root, bin) : 0;
-        change += proposedCosts[index] - cost;
-        work += getCostWork(root);
-      }
-    }
+    for (let index = 0; isFeasible && index < pieces.length; index++) work += getCostWork(pieces[index].root);
     if (change <= tolerance) {
-      for (let index = 0; index < pieces.length; index++) pieces[index].cost = proposedCosts[index];
-      excessCost += change;
+      for (let index = 0; index < pieces.length; index++) pieces[index].committedCost = pieces[index].cost;
+      costAboveBest += change;
       move.accept();
     } else {
       packing.rollBack();
     }
-    if (--snapshotDelay < 0 && excessCost < -1e-9) {
+    if (--snapshotDelay < 0 && costAboveBest < -MIN_IMPROVEMENT) {
       bestPatterns = yield* packing.listPatterns(meter);
-      excessCost = 0;
+      costAboveBest = 0;
       snapshotDelay = bestPatterns.length / PIECES_PER_SNAPSHOT_DELAY;
     }
     if (meter.spend(work)) yield;
   }
-  return excessCost < -1e-9 ? yield* packing.listPatterns(meter) : bestPatterns;
-}
-
-/** The work units of one `getCost` on `root`. */
-export function getCostWork(root: CutNode | null): number {
-  return 20 + 3 * (root?.itemCount ?? 0);
+  return costAboveBest < -MIN_IMPROVEMENT ? yield* packing.listPatterns(meter) : bestPatterns;
 }

@@ -1,4 +1,4 @@
-import { type Bin, fitsRotated, fitsUnrotated, type Item } from '../problem/problem';
+import { type Bin, countOffcutBins, fitsRotated, fitsUnrotated, type Item } from '../problem/problem';
 import type { CutNode } from '../solution/cut-tree';
 import { findFirstIndex } from '../task/binary-search';
 import type { Random } from '../task/random';
@@ -7,13 +7,16 @@ import type { Packing, Piece } from './packing';
 import { SlotFinder } from './slot-finder';
 
 /** These limits keep the cost of a move independent of the size of the job. */
-const MAX_SCANNED_PIECE_COUNT = 48;
+const MAX_SCANNED_PIECE_COUNT = 6;
 const EJECTION_PIECE_COUNT = 4;
 const MAX_SCANNED_OFFCUT_COUNT = 100;
+const OPENING_ORDER_BIAS = 2.5;
 const NEW_STOCK_FIRST_PROBABILITY = 0.25;
 
 /** The ways to put a node into a packing. Each returns false, and changes nothing, where it finds no room. */
 export class Inserter {
+  /** While this is set, new stock is left alone. */
+  usesOnlyOffcuts = false;
   private readonly slotFinder: SlotFinder;
   private readonly ejectionFinder = new EjectionFinder();
   private readonly items: Item[];
@@ -29,10 +32,7 @@ export class Inserter {
     const { items, bins } = packing.problem;
     this.slotFinder = new SlotFinder(random, gapPenalty);
     this.items = items;
-    this.offcuts = bins.slice(
-      0,
-      findFirstIndex(bins, (bin) => bin.isNew),
-    );
+    this.offcuts = bins.slice(0, countOffcutBins(packing.problem));
     this.hasMixedGrain = bins.some((bin) => bin.hasGrain !== bins[0].hasGrain);
   }
 
@@ -70,6 +70,7 @@ export class Inserter {
   }
 
   insertInUnopened(node: CutNode): boolean {
+    if (this.usesOnlyOffcuts) return this.openOffcut(node);
     if (this.offcuts.length === 0) return this.openNewStock(node);
     return this.random.nextFloat() < NEW_STOCK_FIRST_PROBABILITY
       ? this.openNewStock(node) || this.openOffcut(node)
@@ -105,7 +106,7 @@ export class Inserter {
 
   /** Starts at a random bin of the range, most often one that is early in the opening order. */
   private openAnyBin(node: CutNode, firstIndex: number, count: number, maxAttemptCount: number): boolean {
-    const offset = count > 1 ? Math.floor(count * this.random.nextFloat() ** 3) : 0;
+    const offset = count > 1 ? Math.floor(count * this.random.nextFloat() ** OPENING_ORDER_BIAS) : 0;
     for (let attempt = 0; attempt < count && attempt < maxAttemptCount; attempt++) {
       if (this.openBin(firstIndex + ((offset + attempt) % count), node)) return true;
     }
@@ -132,7 +133,7 @@ export class Inserter {
       const piece = pieces[position % pieceCount];
       const { root, bin } = piece;
       if (root === null || bin.area - root.itemArea < minFreeArea || piece.isTouched !== scansTouched) continue;
-      if (checksGrain && this.breaksGrain(node, bin)) continue;
+      if ((this.usesOnlyOffcuts && bin.isNew) || (checksGrain && this.breaksGrain(node, bin))) continue;
       const canRotate = item !== null && (bin.hasGrain ? item.canRotateOnGrain : item.canRotateOnPlain);
       if (finder.scanTree(root, bin, canRotate)) bestPiece = piece;
     }

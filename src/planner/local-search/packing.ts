@@ -13,8 +13,9 @@ export interface Piece {
   isTouched: boolean;
   /** Index in `Packing.pieces`. */
   index: number;
-  /** The cost of `committedRoot`, cached by the annealing. */
+  /** The costs of the two roots, cached by the annealing. */
   cost: number;
+  committedCost: number;
 }
 
 export interface StockLimits {
@@ -56,7 +57,16 @@ export class Packing {
   openPiece(binIndex: number, root: CutNode): void {
     const bin = this.problem.bins[binIndex];
     const index = this.pieces.length;
-    const piece: Piece = { binIndex, bin, root: null, committedRoot: null, isTouched: false, index, cost: 0 };
+    const piece: Piece = {
+      binIndex,
+      bin,
+      root: null,
+      committedRoot: null,
+      isTouched: false,
+      index,
+      cost: 0,
+      committedCost: 0,
+    };
     this.pieces.push(piece);
     this.setRoot(piece, root);
   }

@@ -1,8 +1,8 @@
 import { type CutNode, joinNodes } from '../solution/cut-tree';
 import type { Random } from '../task/random';
 
-const WHOLE_TREE_PROBABILITY = 0.1;
-const WHOLE_SUBTREE_PROBABILITY = 0.75;
+const WHOLE_TREE_PROBABILITY = 0.08;
+const WHOLE_SUBTREE_PROBABILITY = 0.84;
 /** Larger subtrees take too long to rebuild and are seldom rebuilt better. */
 const MAX_REMOVED_ITEM_COUNT = 40;
 

@@ -14,12 +14,14 @@ export interface MoveSettings {
   gapPenalty: number;
   /** How often a move opens a piece for its first node although an open piece may have room. */
   openProbability: number;
+  /** How often a move puts an item on new stock only where no offcut takes it. */
+  offcutFirstProbability: number;
 }
 
-const SAME_PIECE_PROBABILITY = 0.5;
+const SAME_PIECE_PROBABILITY = 0.4;
 /** How often a move starts by clearing room for one unplaced item. */
-const FORCE_PROBABILITY = 0.65;
-const MAX_SAMPLED_ITEM_COUNT = 10;
+const FORCE_PROBABILITY = 0.7;
+const MAX_SAMPLED_ITEM_COUNT = 30;
 /** A move cannot yield, so it is abandoned at about 3 ms on an interpreter. */
 const MAX_MOVE_WORK = 30_000;
 
@@ -54,8 +56,9 @@ export class RuinRecreateMove {
     const { queue, packing } = this;
     const { unplacedItems, problem } = packing;
     const removed: CutNode[] = [];
-    this.work = 30;
+    this.work = 50;
     this.failedItems = [];
+    this.inserter.usesOnlyOffcuts = false;
     queue.reset();
     this.ruin(removed);
 
@@ -131,7 +134,9 @@ export class RuinRecreateMove {
     let failedWeight = 0;
     let lastFailedLeaf: CutNode | null = null;
     let shouldOpen = this.random.nextFloat() < this.settings.openProbability;
+    const prefersOffcuts = this.random.nextFloat() < this.settings.offcutFirstProbability;
     while (queue.size > 0) {
+      inserter.usesOnlyOffcuts = prefersOffcuts;
       const node = queue.takeNode();
       if (shouldOpen && inserter.insertInUnopened(node)) {
         shouldOpen = false;
@@ -143,7 +148,7 @@ export class RuinRecreateMove {
         this.failedItems.push(node.itemIndex);
         failedWeight += this.weights[node.itemIndex];
       }
-      this.work += 6 + inserter.takeWork();
+      this.work += 12 + inserter.takeWork();
       if (failedWeight > maxFailedWeight || this.work + queue.work > MAX_MOVE_WORK) return false;
     }
     return true;
@@ -155,8 +160,12 @@ export class RuinRecreateMove {
     if (inserter.insertInUntouched(leaf) || inserter.insertInUnopened(leaf)) return true;
     // Each ejected subtree is smaller than the item that replaces it, so the chain ends.
     const ejected: CutNode[] = [];
-    if (!inserter.insertByEjection(leaf, ejected)) return false;
-    this.queue.addNodes(ejected);
-    return true;
+    if (inserter.insertByEjection(leaf, ejected)) {
+      this.queue.addNodes(ejected);
+      return true;
+    }
+    if (!inserter.usesOnlyOffcuts) return false;
+    inserter.usesOnlyOffcuts = false;
+    return this.insertLeaf(leaf);
   }
 }

@@ -3,12 +3,11 @@ import { type Axis, type CutNode, joinNodes } from '../solution/cut-tree';
 import type { Random } from '../task/random';
 
 /** Breaks ties in favour of the smaller slot. */
-const SLOT_AREA_WEIGHT = 0.005;
-const SLOT_NOISE = 0.5;
+const SLOT_AREA_WEIGHT = 0.003;
+const SLOT_NOISE = 0.3;
 /** How often a node that overhangs its neighbour widens the strip, where it could also span the next neighbours. */
 const WIDEN_PROBABILITY = 0.8;
 const FIRST_SLOT = 0;
-const RUN_GAP = 1;
 
 /**
  * Finds the best slot for a node in one or more cut trees. A slot lies beside a child of a group and extends over
@@ -138,21 +137,14 @@ export class SlotFinder {
     const child = children[index];
     const childAlong = isRow ? child.length : child.width;
     const childAcross = isRow ? child.width : child.length;
-    let gapCount = 0;
-    if (this.gapPenalty > 0) {
-      const previous = index > 0 ? children[index - 1] : children[1];
-      const next = index + 1 < children.length ? children[index + 1] : previous;
-      if (along !== childAlong) gapCount++;
-      if (across !== height && childAcross + across !== (isRow ? group.width : group.length)) gapCount++;
-      // Children of equal extent share one gap, which the node would divide.
-      if (
-        isRow
-          ? previous.width === childAcross || next.width === childAcross
-          : previous.length === childAcross || next.length === childAcross
-      )
-        gapCount += RUN_GAP;
-      this.work += 1;
-    }
+    const previous = children[index > 0 ? index - 1 : 1];
+    const next = index + 1 < children.length ? children[index + 1] : previous;
+    // Children of equal extent share one gap, which the node would divide.
+    const dividesGap = isRow
+      ? previous.width === childAcross || next.width === childAcross
+      : previous.length === childAcross || next.length === childAcross;
+    const isFlush = across === height || childAcross + across === (isRow ? group.width : group.length);
+    const gapCount = (along === childAlong ? 0 : 1) + (isFlush ? 0 : 1) + (dividesGap ? 1 : 0);
     return this.rateSlot(along, across, childAlong, childAcross, height, gapCount);
   }
 
@@ -173,7 +165,7 @@ export class SlotFinder {
       (sideWaste < endWaste ? sideWaste : endWaste) +
       SLOT_AREA_WEIGHT * slotArea +
       gapCount * this.gapPenalty * this.area;
-    this.work += 4;
+    this.work += 7;
     if (score >= this.bestScore) return false;
     const noisyScore = score * (1 + SLOT_NOISE * this.random.nextFloat());
     if (noisyScore >= this.bestScore) return false;

@@ -1,5 +1,14 @@
 import type { Task, WorkMeter } from '../task/work-meter';
-import { type Bin, type BinShape, fitsRotated, fitsUnrotated, type Item, type Problem, sumItemAreas } from './problem';
+import {
+  type Bin,
+  type BinShape,
+  fitsEitherWay,
+  fitsRotated,
+  fitsUnrotated,
+  type Item,
+  type Problem,
+  sumItemAreas,
+} from './problem';
 
 /** Maps a size to a fraction of the capacity, such that sizes that fit together never sum to more than 1. */
 type DualFeasibleFunction = (size: number) => number;
@@ -113,8 +122,7 @@ export function* getNewCountBound(problem: Problem, meter: WorkMeter): Task<numb
   const offcutEnvelope = getEnvelope(bins.filter((bin) => !bin.isNew));
   const newStockItems: Item[] = [];
   for (const item of problem.items) {
-    const mayUseOffcut = fitsUnrotated(item, offcutEnvelope) || fitsRotated(item, offcutEnvelope);
-    if (item.quantity > 0 && !mayUseOffcut) newStockItems.push(item);
+    if (item.quantity > 0 && !fitsEitherWay(item, offcutEnvelope)) newStockItems.push(item);
     if (meter.spend(4)) yield;
   }
   const shapeBound = yield* getShapeBound(newStockItems, getEnvelope(bins.filter((bin) => bin.isNew)), meter);

@@ -1,16 +1,12 @@
 import type { UnplacedReason } from '@/model/enums';
-import { getArea } from '@/model/geometry';
 
-import { canRotate, getAppliedTrim, getUsableSize } from '../fit';
-import { createLeaf, type CutNode } from '../solution/cut-tree';
-import { sortInSlices } from '../task/sort-in-slices';
-import type { Task, WorkMeter } from '../task/work-meter';
-import type { JobStock, PlanningJob } from '../types';
-import { findMisfitReasons } from './misfit-reason';
+import type { CutNode } from '../solution/cut-tree';
+import { findFirstIndex } from '../task/binary-search';
+import type { PlanningJob } from '../types';
 
 /**
  * A size with one kerf added to each side. Padded items that tile a padded bin are exactly one kerf apart and need
- * none at the edge, so the searches never see the kerf. Linear sizes all have the same width.
+ * none at the edge, so the searches never see the kerf. A linear size has a width of 1.
  */
 export interface PaddedSize {
   length: number;
@@ -21,8 +17,6 @@ export interface PaddedSize {
 /** All the parts of one shape. */
 export interface Item extends PaddedSize {
   quantity: number;
-  /** Area without the kerf. */
-  partArea: number;
   canRotateOnGrain: boolean;
   canRotateOnPlain: boolean;
   leaf: CutNode;
@@ -57,14 +51,22 @@ export interface Problem {
   misfitReasons: (UnplacedReason | null)[];
 }
 
-export type GetStockCost = (stock: JobStock, stockIndex: number) => StockCost;
-
 export function sumQuantities(rows: readonly { quantity: number }[]): number {
   return rows.reduce((sum, row) => sum + row.quantity, 0);
 }
 
 export function sumItemAreas(items: readonly Item[]): number {
   return items.reduce((sum, item) => sum + item.area * item.quantity, 0);
+}
+
+/** The kerf that is added to widths. */
+export function getSideKerf({ kind, kerf }: PlanningJob): number {
+  return kind === 'sheet' ? kerf : 0;
+}
+
+/** The offcuts are the first bins. */
+export function countOffcutBins({ bins }: Problem): number {
+  return findFirstIndex(bins, (bin) => bin.isNew);
 }
 
 export function canRotateIn(item: Item, bin: BinShape): boolean {
@@ -79,81 +81,6 @@ export function fitsRotated(item: Item, bin: BinShape): boolean {
   return item.width <= bin.length && item.length <= bin.width && canRotateIn(item, bin);
 }
 
-function* createItems(job: PlanningJob, misfitReasons: Problem['misfitReasons'], meter: WorkMeter): Task<Item[]> {
-  const { parts, kerf } = job;
-  const hasGrainStock = job.stock.some((stock) => stock.hasGrain);
-  const areas = parts.map(({ length, width }) => (length + kerf) * ((width ?? 1) + kerf));
-  const largestFirst = yield* sortInSlices([...parts.keys()], (first, second) => areas[second] - areas[first], meter);
-  const itemsByShape = new Map<string, Item>();
-  for (const partIndex of largestFirst) {
-    const part = parts[partIndex];
-    if (meter.spend(30)) yield;
-    if (misfitReasons[partIndex] !== null || part.quantity === 0) continue;
-    const canRotateOnGrain = canRotate(part, hasGrainStock);
-    const partWidth = part.width ?? 1;
-    // A part that rotates everywhere has the same shape whichever side was entered as its length.
-    const isSwapped = canRotateOnGrain && partWidth > part.length;
-    const length = (isSwapped ? partWidth : part.length) + kerf;
-    const width = (isSwapped ? part.length : partWidth) + kerf;
-    const shape = `${length},${width},${canRotateOnGrain}`;
-    const item = itemsByShape.get(shape) ?? {
-      length,
-      width,
-      area: length * width,
-      quantity: 0,
-      partArea: getArea(part),
-      canRotateOnGrain: canRotateOnGrain && length !== width,
-      canRotateOnPlain: canRotate(part, false) && length !== width,
-      leaf: createLeaf(itemsByShape.size, length, width),
-      rotatedLeaf: createLeaf(itemsByShape.size, width, length),
-      partIndexes: [],
-    };
-    item.quantity += part.quantity;
-    item.partIndexes.push(partIndex);
-    itemsByShape.set(shape, item);
-  }
-  return [...itemsByShape.values()];
-}
-
-function compareOpeningOrder(first: Bin, second: Bin): number {
-  return Number(first.isNew) - Number(second.isNew) || (first.area - second.area) * (first.isNew ? -1 : 1);
-}
-
-function* createBins(job: PlanningJob, getStockCost: GetStockCost, meter: WorkMeter): Task<Bin[]> {
-  const binsByShape = new Map<string, Bin>();
-  for (const [stockIndex, stock] of job.stock.entries()) {
-    if (meter.spend(40)) yield;
-    const usableSize = getUsableSize(stock, job.trim);
-    const length = usableSize.length + job.kerf;
-    const width = (usableSize.width ?? 1) + job.kerf;
-    if (stock.quantity === 0 || Math.min(length, width) <= job.kerf) continue;
-    const { isNew, areaCost } = getStockCost(stock, stockIndex);
-    const shape = `${length},${width},${stock.hasGrain},${stock.isOffcut},${isNew}`;
-    const bin = binsByShape.get(shape) ?? {
-      length,
-      width,
-      area: length * width,
-      isNew,
-      areaCost,
-      quantity: 0,
-      hasGrain: stock.hasGrain,
-      trim: getAppliedTrim(stock, job.trim),
-      stockIndexes: [],
-    };
-    bin.quantity += stock.quantity;
-    bin.stockIndexes.push(stockIndex);
-    binsByShape.set(shape, bin);
-  }
-  return yield* sortInSlices([...binsByShape.values()], compareOpeningOrder, meter);
-}
-
-export function* createProblem(job: PlanningJob, meter: WorkMeter, getStockCost?: GetStockCost): Task<Problem> {
-  const getDefaultCost: GetStockCost = (stock) => ({
-    isNew: !stock.isOffcut,
-    areaCost: getArea(getUsableSize(stock, job.trim)),
-  });
-  const misfitReasons = yield* findMisfitReasons(job, meter);
-  const items = yield* createItems(job, misfitReasons, meter);
-  const bins = yield* createBins(job, getStockCost ?? getDefaultCost, meter);
-  return { job, items, bins, misfitReasons };
+export function fitsEitherWay(item: Item, bin: BinShape): boolean {
+  return fitsUnrotated(item, bin) || fitsRotated(item, bin);
 }

@@ -37,16 +37,40 @@ export function* replaceQuantities<Row extends { quantity: number }>(
   return replaced;
 }
 
-/** The problem of placing only the items that `patterns` hold. */
-export function* restrictToPlaced(problem: Problem, patterns: readonly Pattern[], meter: WorkMeter): Task<Problem> {
-  const { itemCounts } = yield* countUsage(problem, patterns, meter);
-  return { ...problem, items: yield* replaceQuantities(problem.items, (_, index) => itemCounts[index], meter) };
+type GetQuantity = (quantity: number, usedCount: number) => number;
+
+const keepAll: GetQuantity = (quantity) => quantity;
+const keepUsed: GetQuantity = (_, usedCount) => usedCount;
+const keepUnused: GetQuantity = (quantity, usedCount) => quantity - usedCount;
+
+function* deriveProblem(
+  problem: Problem,
+  patterns: readonly Pattern[],
+  getDemand: GetQuantity,
+  getSupply: GetQuantity,
+  meter: WorkMeter,
+): Task<Problem> {
+  const { itemCounts, binCounts } = yield* countUsage(problem, patterns, meter);
+  const items = yield* replaceQuantities(
+    problem.items,
+    (item, index) => getDemand(item.quantity, itemCounts[index]),
+    meter,
+  );
+  const bins = yield* replaceQuantities(problem.bins, (bin, index) => getSupply(bin.quantity, binCounts[index]), meter);
+  return { ...problem, items, bins };
 }
 
-/** The problem that remains once `patterns` are cut. */
-export function* subtractPatterns(problem: Problem, patterns: readonly Pattern[], meter: WorkMeter): Task<Problem> {
-  const { itemCounts, binCounts } = yield* countUsage(problem, patterns, meter);
-  const items = yield* replaceQuantities(problem.items, (item, index) => item.quantity - itemCounts[index], meter);
-  const bins = yield* replaceQuantities(problem.bins, (bin, index) => bin.quantity - binCounts[index], meter);
-  return { ...problem, items, bins };
+/** The items that `patterns` hold, with all the stock. */
+export function restrictToPlaced(problem: Problem, patterns: readonly Pattern[], meter: WorkMeter): Task<Problem> {
+  return deriveProblem(problem, patterns, keepUsed, keepAll, meter);
+}
+
+/** The items and the stock that `patterns` use. */
+export function restrictToPatterns(problem: Problem, patterns: readonly Pattern[], meter: WorkMeter): Task<Problem> {
+  return deriveProblem(problem, patterns, keepUsed, keepUsed, meter);
+}
+
+/** The items and the stock that remain once `patterns` are cut. */
+export function subtractPatterns(problem: Problem, patterns: readonly Pattern[], meter: WorkMeter): Task<Problem> {
+  return deriveProblem(problem, patterns, keepUnused, keepUnused, meter);
 }

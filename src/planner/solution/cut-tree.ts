@@ -16,7 +16,9 @@ export interface CutNode {
   /** -1 for a group. */
   readonly itemIndex: number;
   readonly itemCount: number;
+  /** The area of the items with their kerf, and without it. */
   readonly itemArea: number;
+  readonly partArea: number;
 }
 
 /** The way that one piece of a bin is cut. */
@@ -35,8 +37,17 @@ export function getExtent(size: { length: number; width: number }, axis: Axis): 
   return axis === 'x' ? size.length : size.width;
 }
 
-export function createLeaf(itemIndex: number, length: number, width: number): CutNode {
-  return { length, width, axis: null, children: NO_CHILDREN, itemIndex, itemCount: 1, itemArea: length * width };
+export function createLeaf(itemIndex: number, length: number, width: number, partArea: number): CutNode {
+  return {
+    length,
+    width,
+    axis: null,
+    children: NO_CHILDREN,
+    itemIndex,
+    itemCount: 1,
+    itemArea: length * width,
+    partArea,
+  };
 }
 
 /** Lays one or more nodes side by side along `axis`. It takes ownership of `nodes`. */
@@ -46,6 +57,7 @@ export function joinNodes(axis: Axis, nodes: CutNode[]): CutNode {
   let extent = 0;
   let itemCount = 0;
   let itemArea = 0;
+  let partArea = 0;
   // An insertion sort, because the search passes nodes that are sorted except for one.
   for (let index = 0; index < nodes.length; index++) {
     let node = nodes[index];
@@ -65,10 +77,11 @@ export function joinNodes(axis: Axis, nodes: CutNode[]): CutNode {
     extent += isRow ? length : width;
     itemCount += node.itemCount;
     itemArea += node.itemArea;
+    partArea += node.partArea;
   }
   const length = isRow ? extent : nodes[0].length;
   const width = isRow ? nodes[0].width : extent;
-  return { length, width, axis, children: nodes, itemIndex: -1, itemCount, itemArea };
+  return { length, width, axis, children: nodes, itemIndex: -1, itemCount, itemArea, partArea };
 }
 
 /** Appends the item index of every leaf under `node` to `itemIndexes`. */

@@ -1,6 +1,6 @@
-import type { Rectangle } from '@/model/geometry';
+import { getArea, type Rectangle } from '@/model/geometry';
 
-import type { Problem } from '../problem/problem';
+import { getSideKerf, type Problem } from '../problem/problem';
 import { splitPiece } from '../split-piece';
 import { sortInSlices } from '../task/sort-in-slices';
 import type { Task, WorkMeter } from '../task/work-meter';
@@ -48,7 +48,7 @@ function getFirstItem(node: CutNode): number {
  * The strips into which a piece is cut, in sawing order, with equal fence settings together. Neighbours that fall
  * short of the piece by the same amount come off as one strip, so that one cut removes the gap beside all of them.
  */
-function* listStrips({ piece, node, axis }: PendingPiece, kerf: number, meter: WorkMeter): Task<CutNode[]> {
+function* listStrips({ piece, node, axis }: PendingPiece, sideKerf: number, meter: WorkMeter): Task<CutNode[]> {
   const crossAxis = getCrossAxis(axis);
   const compareSawingOrder = (first: CutNode, second: CutNode): number =>
     getExtent(second, crossAxis) - getExtent(first, crossAxis) ||
@@ -59,7 +59,7 @@ function* listStrips({ piece, node, axis }: PendingPiece, kerf: number, meter: W
   const strips: CutNode[] = [];
   for (let start = 0, end = 1; start < children.length; start = end++) {
     const crossExtent = getExtent(children[start], crossAxis);
-    if (crossExtent - kerf < getExtent(piece, crossAxis)) {
+    if (crossExtent - sideKerf < getExtent(piece, crossAxis)) {
       while (end < children.length && getExtent(children[end], crossAxis) === crossExtent) end++;
     }
     strips.push(joinNodes(axis, children.slice(start, end)));
@@ -75,13 +75,14 @@ function* listStrips({ piece, node, axis }: PendingPiece, kerf: number, meter: W
  */
 export function* buildLayout(problem: Problem, pattern: Pattern, firstAxis: Axis, meter: WorkMeter): Task<Layout> {
   const { kerf } = problem.job;
+  const sideKerf = getSideKerf(problem.job);
   const layout: Layout = { placements: [], cuts: [], leftovers: [] };
   const usablePiece = trimStock(problem, pattern.binIndex, layout.cuts);
   const stack: PendingPiece[] = [{ piece: usablePiece, node: pattern.root, axis: firstAxis }];
 
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
     const { axis } = pending;
-    const strips = pending.node.axis === axis ? yield* listStrips(pending, kerf, meter) : [pending.node];
+    const strips = pending.node.axis === axis ? yield* listStrips(pending, sideKerf, meter) : [pending.node];
     const unfinished: PendingPiece[] = [];
     let rest: Rectangle | null = pending.piece;
     for (const node of strips) {
@@ -96,7 +97,7 @@ export function* buildLayout(problem: Problem, pattern: Pattern, firstAxis: Axis
         piece = near ?? piece;
         rest = far;
       }
-      const isFinished = node.axis === null && piece.length + kerf <= node.length && piece.width + kerf <= node.width;
+      const isFinished = node.axis === null && getArea(piece) <= node.partArea;
       if (isFinished) layout.placements.push({ itemIndex: node.itemIndex, piece });
       else unfinished.push({ piece, node, axis: getCrossAxis(axis) });
       if (meter.spend(20)) yield;

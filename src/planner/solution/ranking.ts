@@ -19,7 +19,8 @@ function compareFewerNew(first: Score, second: Score): number {
     first.newCount - second.newCount ||
     first.areaCost - second.areaCost ||
     first.cutCount - second.cutCount ||
-    second.leftoverValue - first.leftoverValue ||
+    second.gatheredValue - first.gatheredValue ||
+    first.distinctLayoutCount - second.distinctLayoutCount ||
     compareHandling(first, second)
   );
 }
@@ -32,7 +33,7 @@ function compareOffcutFirst(first: Score, second: Score): number {
     first.offcutSizeCost - second.offcutSizeCost ||
     // Opening a larger sheet is no way to earn a larger leftover.
     first.areaCost - second.areaCost ||
-    second.leftoverValue - first.leftoverValue ||
+    second.reusableArea - first.reusableArea ||
     compareFewerNew(first, second)
   );
 }

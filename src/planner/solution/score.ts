@@ -1,9 +1,10 @@
 import type { Bin, Problem } from '../problem/problem';
 import type { Task, WorkMeter } from '../task/work-meter';
 import type { PlanningJob } from '../types';
+import type { Pattern } from './cut-tree';
 import type { Layout } from './layout';
 
-/** The figures by which plans are ranked. Each is a sum over the plan's layouts. */
+/** The figures by which plans are ranked. */
 export interface Score {
   partArea: number;
   partCount: number;
@@ -16,7 +17,10 @@ export interface Score {
   offcutPartArea: number;
   /** Part area on offcuts, weighted by the size of each offcut. It is lower where small offcuts are filled first. */
   offcutSizeCost: number;
-  leftoverValue: number;
+  gatheredValue: number;
+  reusableArea: number;
+  /** Layouts that differ from each other. */
+  distinctLayoutCount: number;
 }
 
 export function createEmptyScore(): Score {
@@ -30,7 +34,9 @@ export function createEmptyScore(): Score {
     fenceChangeCount: 0,
     offcutPartArea: 0,
     offcutSizeCost: 0,
-    leftoverValue: 0,
+    gatheredValue: 0,
+    reusableArea: 0,
+    distinctLayoutCount: 0,
   };
 }
 
@@ -40,28 +46,42 @@ export function addScore(total: Score, score: Score, count: number): void {
   for (const key of SCORE_KEYS) total[key] += score[key] * count;
 }
 
-/** Zero below the keep size. It grows faster than area, so one large piece is worth more than its two halves. */
-export function getLeftoverValue({ kind, keepSize }: PlanningJob, length: number, width: number): number {
-  const shortestSide = kind === 'linear' || length < width ? length : width;
-  return shortestSide < keepSize ? 0 : Math.round(length * width * Math.sqrt(shortestSide));
+/** Values a leftover of the given size. */
+export type GetLeftoverValue = (job: PlanningJob, length: number, width: number) => number;
+
+/** The margin that later jobs can be expected to waste on each side of a leftover, relative to the keep size. */
+const RELATIVE_WASTE_MARGIN = 0.65;
+
+/** It grows faster than area, so that one large leftover is worth more than its two halves. */
+export const getGatheredValue: GetLeftoverValue = (_, length, width) => {
+  const area = length * width;
+  return Math.round(area * Math.sqrt(area));
+};
+
+/** The area that later jobs can be expected to get from a leftover: none from a sliver, little from a thin strip. */
+export const getReusableArea: GetLeftoverValue = ({ kind, keepSize }, length, width) => {
+  if (length < keepSize || (kind === 'sheet' && width < keepSize)) return 0;
+  const margin = Math.floor(RELATIVE_WASTE_MARGIN * keepSize);
+  return (length - margin) * (kind === 'sheet' ? width - margin : 1);
+};
+
+/** A bar's length, or the side of a square of a sheet's area. It is an integer, so that sums of it are exact. */
+export function getOffcutSize({ length, width, area }: Bin): number {
+  return width === 1 ? length : Math.round(Math.sqrt(area));
 }
 
-/** The side of a square of the same area, which keeps `offcutSizeCost` an exact integer. */
-export function getOffcutSize(bin: Bin): number {
-  return Math.round(Math.sqrt(bin.area));
-}
-
-export function* scoreLayout(problem: Problem, binIndex: number, layout: Layout, meter: WorkMeter): Task<Score> {
-  const { job, items, bins } = problem;
+export function* scoreLayout(
+  { job, bins }: Problem,
+  { binIndex, root }: Pattern,
+  layout: Layout,
+  meter: WorkMeter,
+): Task<Score> {
   const bin = bins[binIndex];
   const score = createEmptyScore();
-  for (const { itemIndex } of layout.placements) {
-    score.partArea += items[itemIndex].partArea;
-    if (meter.spend(2)) yield;
-  }
   for (const { length, width } of layout.leftovers) {
-    score.leftoverValue += getLeftoverValue(job, length, width);
-    if (meter.spend(4)) yield;
+    score.gatheredValue += getGatheredValue(job, length, width);
+    score.reusableArea += getReusableArea(job, length, width);
+    if (meter.spend(8)) yield;
   }
   let fenceSetting = 0;
   for (const { type, axis, position, piece } of layout.cuts) {
@@ -71,7 +91,8 @@ export function* scoreLayout(problem: Problem, binIndex: number, layout: Layout,
     fenceSetting = position - piece[axis];
     if (meter.spend(4)) yield;
   }
-  score.partCount = layout.placements.length;
+  score.partArea = root.partArea;
+  score.partCount = root.itemCount;
   score.newCount = Number(bin.isNew);
   score.areaCost = bin.areaCost;
   score.cutCount = layout.cuts.length;

@@ -35,6 +35,15 @@ export class SolutionPool {
     );
   }
 
+  /** The fewest new pieces on which any solution places as much as the best one with no offcut, or null. */
+  getNewCountWithoutOffcuts(): number | null {
+    const { partArea } = this.getBest('fewer_new').score;
+    const newCounts = this.solutions
+      .filter(({ score }) => score.offcutPartArea === 0 && score.partArea === partArea)
+      .map(({ score }) => score.newCount);
+    return newCounts.length > 0 ? Math.min(...newCounts) : null;
+  }
+
   /** Returns the best plan that passes validation. Solutions that fail leave the pool. */
   *choosePlan(strategy: Strategy): Task<CandidatePlan> {
     for (;;) {

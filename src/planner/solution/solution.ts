@@ -27,7 +27,7 @@ function compareRuns({ score: first }: PatternRun, { score: second }: PatternRun
 function* createRun(problem: Problem, pattern: Pattern, compare: CompareScores, meter: WorkMeter): Task<PatternRun> {
   function* startOnAxis(firstAxis: Axis): Task<PatternRun> {
     const layout = yield* buildLayout(problem, pattern, firstAxis, meter);
-    return { pattern, firstAxis, score: yield* scoreLayout(problem, pattern.binIndex, layout, meter), count: 0 };
+    return { pattern, firstAxis, score: yield* scoreLayout(problem, pattern, layout, meter), count: 0 };
   }
   const crosscutFirst = yield* startOnAxis('x');
   if (problem.job.kind === 'linear') return crosscutFirst;
@@ -64,6 +64,7 @@ export function* createSolution(
     addScore(score, run.score, run.count);
     if (meter.spend(20)) yield;
   }
+  score.distinctLayoutCount = runs.length;
   return { runs, score };
 }
 

@@ -1,169 +1,107 @@
 import type { GetPatternCost, Objective } from '../local-search/anneal';
-import { TIGHT_PACKING_MOVES } from '../local-search/pack-within-limits';
+import { TIGHT_PACKING_MOVES } from '../local-search/feasibility-search';
 import type { MoveSettings } from '../local-search/ruin-recreate';
-import { type Bin, type Problem, sumItemAreas, sumQuantities } from '../problem/problem';
-import type { CutNode } from '../solution/cut-tree';
-import { getLeftoverValue, getOffcutSize } from '../solution/score';
+import { type Problem, sumItemAreas, sumQuantities } from '../problem/problem';
+import { getGatheredValue, getOffcutSize, getReusableArea } from '../solution/score';
+import type { SolutionObjective } from './anneal-solution';
+import { createCutCost } from './cut-cost';
 
-type GetGapCost = (length: number, width: number) => number;
-
-const C_MIN = 1;
-const C_MAX = 4;
-const C_NOISE = 0.5;
-const C_GAP = 0.3;
-const C_OPEN = 0.05;
-const C_T0 = 0.4;
-const C_T1 = 0.1;
-const C_LEFT = 0.5;
-const E_GAP = 0.3;
-const E_T0 = 0.4;
-const E_T1 = 0.1;
-const E_LEFT = 0.5;
 const FEW_CUTS_MOVES: MoveSettings = {
-  minRemovalCount: C_MIN,
-  maxRemovalCount: C_MAX,
-  orderNoise: C_NOISE,
-  gapPenalty: C_GAP,
-  openProbability: C_OPEN,
+  minRemovalCount: 1,
+  maxRemovalCount: 6,
+  orderNoise: 0.1,
+  gapPenalty: 0.6,
+  openProbability: 0.03,
+  offcutFirstProbability: 0,
 };
 const STOCK_CHOICE_MOVES: MoveSettings = {
+  ...TIGHT_PACKING_MOVES,
   minRemovalCount: 1,
-  maxRemovalCount: 5,
-  orderNoise: 1,
-  gapPenalty: 0,
+  orderNoise: 1.5,
   openProbability: 0.4,
 };
+
+/** Below the cost of one cut, so that leftovers only break ties. */
+const TIE_BREAK_REWARD = 0.9;
+/** Far above the cost of one cut, so that cuts only break ties. */
+const REUSE_REWARD = 400;
+/** What a part costs on new stock, relative to the same part on an offcut as large as the largest stock. */
+const NEW_STOCK_PENALTY = 100;
 
 const getZeroCost: GetPatternCost = () => 0;
 const getAreaCost: GetPatternCost = (_, bin) => bin.areaCost;
 
-function getMeanItemArea({ items }: Problem): number {
-  return sumItemAreas(items) / sumQuantities(items);
-}
-
-/** The gaps beside the children of `group` in a piece that measures `across`. Equal children share one gap. */
-function sumSideGaps(group: CutNode, across: number, getGapCost: GetGapCost): number {
-  const { children } = group;
-  const isRow = group.axis === 'x';
-  let sum = 0;
-  let span = 0;
-  for (let index = children.length - 1; index >= 0; index--) {
-    const { length, width } = children[index];
-    const height = across - (isRow ? width : length);
-    if (height === 0) break;
-    span += isRow ? length : width;
-    if (index > 0 && (isRow ? children[index - 1].width === width : children[index - 1].length === length)) continue;
-    sum += isRow ? getGapCost(span, height) : getGapCost(height, span);
-    span = 0;
-  }
-  return sum;
-}
-
-function sumNestedGaps({ children }: CutNode, getGapCost: GetGapCost): number {
-  let sum = 0;
-  for (let index = 0; index < children.length; index++) {
-    const child = children[index];
-    if (child.axis === null) continue;
-    sum += sumSideGaps(child, child.axis === 'x' ? child.width : child.length, getGapCost);
-    if (child.itemCount > child.children.length) sum += sumNestedGaps(child, getGapCost);
-  }
-  return sum;
-}
-
-/** The cost of the gaps that `buildLayout` would leave, with the cheaper first axis, without building the layout. */
-function sumGaps(root: CutNode, bin: Bin, getGapCost: GetGapCost): number {
-  const endLength = bin.length - root.length;
-  const sideWidth = bin.width - root.width;
-  let crosscutFirst = endLength > 0 ? getGapCost(endLength, bin.width) : 0;
-  let ripFirst = sideWidth > 0 ? getGapCost(bin.length, sideWidth) : 0;
-  if (root.axis !== 'x' && sideWidth > 0) crosscutFirst += getGapCost(root.length, sideWidth);
-  if (root.axis !== 'y' && endLength > 0) ripFirst += getGapCost(endLength, root.width);
-  crosscutFirst += sumSideGaps(root, root.axis === 'x' ? bin.width : root.length, getGapCost);
-  ripFirst += sumSideGaps(root, root.axis === 'x' ? root.width : bin.length, getGapCost);
-  return Math.min(crosscutFirst, ripFirst) + sumNestedGaps(root, getGapCost);
-}
-
-/** Cuts, less `leftoverWeight` for leftovers that are together worth a whole piece of the largest stock. */
-function createCutCost({ job, bins }: Problem, leftoverWeight: number): GetPatternCost {
-  const { kerf } = job;
-  const trimCutCount = job.kind === 'sheet' ? 4 : 2;
-  const maxValue = bins.reduce(
-    (max, bin) => Math.max(max, getLeftoverValue(job, bin.length - kerf, bin.width - kerf)),
-    1,
-  );
-  const valueWeight = leftoverWeight / maxValue;
-  const getGapCost: GetGapCost = (length, width) =>
-    1 - valueWeight * getLeftoverValue(job, length - kerf, width - kerf);
-  // Each cut turns one piece into two, and every final piece is an item or a gap.
-  return (root, bin) => (bin.trim > 0 ? trimCutCount : 0) + root.itemCount - 1 + sumGaps(root, bin, getGapCost);
-}
-
-function createAreaObjective(problem: Problem, getCost: GetPatternCost): Objective {
-  const meanArea = getMeanItemArea(problem);
+/** `getCost` is in units of area. The temperature falls to `endFraction` of the mean item area. */
+function createAreaObjective(
+  { items }: Problem,
+  getCost: GetPatternCost,
+  endFraction: number,
+  moves: MoveSettings,
+): Objective {
+  const meanArea = sumItemAreas(items) / sumQuantities(items);
   return {
     getCost,
     getPriorityCost: getZeroCost,
-    startTemperature: 0.1 * meanArea,
-    endTemperature: 0.002 * meanArea,
+    startTemperature: 0.4 * meanArea,
+    endTemperature: endFraction * meanArea,
     mayUnplace: false,
-    moves: STOCK_CHOICE_MOVES,
+    moves,
   };
 }
 
 /** The most part area, for a job whose stock runs out. */
 export function createMostPlacedObjective(problem: Problem): Objective {
-  return { ...createAreaObjective(problem, (root) => -root.itemArea), mayUnplace: true, moves: TIGHT_PACKING_MOVES };
+  return { ...createAreaObjective(problem, (root) => -root.partArea, 0.001, STOCK_CHOICE_MOVES), mayUnplace: true };
 }
 
-/** The least stock area. The reward for uneven filling leads towards emptying a piece. */
 export function createLeastWasteObjective(problem: Problem): Objective {
-  return createAreaObjective(problem, getAreaCost);
+  return createAreaObjective(problem, getAreaCost, 0.01, STOCK_CHOICE_MOVES);
 }
 
-/** The fewest cuts and then the largest leftovers, on no more stock area. */
-export function createTidyObjective(problem: Problem): Objective {
+/** The fewest cuts, then the waste gathered into large leftovers. */
+export function createFewestCutsObjective(problem: Problem): SolutionObjective {
   return {
-    getCost: createCutCost(problem, C_LEFT),
-    getPriorityCost: getAreaCost,
-    startTemperature: C_T0,
-    endTemperature: C_T1,
+    getCost: createCutCost(problem, getGatheredValue, TIE_BREAK_REWARD),
+    getPriorityCost: getZeroCost,
+    startTemperature: 0.3,
+    endTemperature: 0.05,
     mayUnplace: false,
     moves: FEW_CUTS_MOVES,
+    keepsRepeats: true,
   };
 }
 
-export function createFewestCutsObjective(problem: Problem): Objective {
-  return {
-    getCost: createCutCost(problem, E_LEFT),
-    getPriorityCost: getZeroCost,
-    startTemperature: E_T0,
-    endTemperature: E_T1,
-    mayUnplace: false,
-    moves: { ...FEW_CUTS_MOVES, gapPenalty: E_GAP },
-  };
+/** The fewest cuts on no more stock area. */
+export function createTidyObjective(problem: Problem): SolutionObjective {
+  return { ...createFewestCutsObjective(problem), getPriorityCost: getAreaCost };
 }
 
-/** Item area on new stock costs most, and on an offcut the less the smaller the offcut is. */
-function createOffcutCost({ bins }: Problem): GetPatternCost {
-  const maxSize = bins.reduce((max, bin) => Math.max(max, getOffcutSize(bin)), 1);
-  return (root, bin) => (bin.isNew ? root.itemArea : (0.01 * root.itemArea * getOffcutSize(bin)) / maxSize);
+function getNewStockRate({ bins }: Problem): number {
+  return NEW_STOCK_PENALTY * bins.reduce((max, bin) => Math.max(max, getOffcutSize(bin)), 1);
 }
 
+function createOffcutCost(newStockRate: number): GetPatternCost {
+  return (root, bin) => root.partArea * (bin.isNew ? newStockRate : getOffcutSize(bin));
+}
+
+/** The most part area on offcuts, the smallest offcuts first. */
 export function createOffcutUseObjective(problem: Problem): Objective {
-  const objective = createAreaObjective(problem, createOffcutCost(problem));
-  return { ...objective, endTemperature: objective.endTemperature / 100 };
+  const newStockRate = getNewStockRate(problem);
+  const getOffcutCost = createOffcutCost(newStockRate);
+  const moves = { ...STOCK_CHOICE_MOVES, offcutFirstProbability: 0.9 };
+  return createAreaObjective(problem, (root, bin) => getOffcutCost(root, bin) / newStockRate, 0.0001, moves);
 }
 
-const L_WEIGHT = 200;
-/** The most useful leftovers, with no less use of offcuts. */
-export function createUsefulLeftoversObjective(problem: Problem): Objective {
-  const getOffcutCost = createOffcutCost(problem);
+/** The most reusable leftovers, with no worse use of offcuts and no larger stock. */
+export function createReusableLeftoversObjective(problem: Problem): SolutionObjective {
+  const getOffcutCost = createOffcutCost(getNewStockRate(problem));
   return {
-    getCost: createCutCost(problem, L_WEIGHT),
-    getPriorityCost: (root, bin) => Math.round(1000 * getOffcutCost(root, bin)),
+    getCost: createCutCost(problem, getReusableArea, REUSE_REWARD),
+    getPriorityCost: (root, bin) => getOffcutCost(root, bin) + getOffcutSize(bin),
     startTemperature: 2,
     endTemperature: 0.1,
     mayUnplace: false,
     moves: { ...FEW_CUTS_MOVES, gapPenalty: 0.05, orderNoise: 2 },
+    keepsRepeats: true,
   };
 }

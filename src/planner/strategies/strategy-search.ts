@@ -1,14 +1,14 @@
 import type { Strategy } from '@/model/enums';
 
-import { completePatterns } from '../column-generation/complete-patterns';
-import { generateColumns, roundProgram } from '../column-generation/generate-columns';
+import { generateColumns } from '../column-generation/generate-columns';
 import { canSolveAsProgram, PatternProgram } from '../column-generation/pattern-program';
+import { roundProgram } from '../column-generation/round-program';
 import { packFirstFit } from '../first-fit';
-import { anneal, type Objective } from '../local-search/anneal';
-import { packWithinLimits } from '../local-search/pack-within-limits';
+import { anneal } from '../local-search/anneal';
+import { packWithinLimits } from '../local-search/feasibility-search';
 import { limitNewCount } from '../local-search/packing';
 import { getNewCountBound } from '../problem/lower-bound';
-import { type Problem, sumQuantities } from '../problem/problem';
+import { countOffcutBins, type Problem, sumQuantities } from '../problem/problem';
 import { restrictToPlaced } from '../problem/subproblem';
 import type { Pattern } from '../solution/cut-tree';
 import { getEasierCutsAllowance } from '../solution/ranking';
@@ -23,15 +23,25 @@ import {
   createMostPlacedObjective,
   createOffcutUseObjective,
   createTidyObjective,
-  createUsefulLeftoversObjective,
+  createReusableLeftoversObjective,
 } from './objectives';
-import { NewCountSearch } from './reduce-new-count';
+import { annealSolution, isRepetitive, type SolutionObjective } from './anneal-solution';
+import { NewCountSearch } from './new-count-search';
 
-const E_CG = 0;
+// Each share is of the budget that remains in its phase.
+const SHORTAGE_SHARE = 0.8;
+const PLACE_ALL_SHARE = 0.6;
+const WASTE_ANNEALING_SHARE = 0.6;
+const CUT_PRICING_SHARE = 0.5;
+const CUT_ROUNDING_SHARE = 0.2;
+/** In cuts. It only has to exceed what placing any one item can cost. */
+const UNPLACED_ITEM_COST = 100;
 
-/** The steps of planning. Each starts from the best solution in the pool and adds its result to the pool. */
+/** The phases of planning. Each starts from the best solution in the pool and adds its result to the pool. */
 export class StrategySearch {
   readonly pool: SolutionPool;
+  /** For the items that `minimizeNewCount` placed. Later phases only rearrange them. */
+  private newCountBound = 0;
 
   constructor(
     private readonly problem: Problem,
@@ -48,29 +58,48 @@ export class StrategySearch {
     return listPatterns(this.pool.getBest(strategy));
   }
 
-  isEverythingPlaced(): boolean {
-    return this.getBestScore().partCount === sumQuantities(this.problem.items);
+  isNewCountOptimal(): boolean {
+    return this.getBestScore().newCount <= this.newCountBound;
   }
 
-  /** Places as much as possible on the fewest new pieces. Returns a lower bound on them, for the placed items. */
-  *minimizeNewCount(deadline: number): Task<number> {
+  /** Shows what the offcuts save, and offers a plan that spares them where they save nothing. */
+  *planWithoutOffcuts(deadline: number): Task {
+    const offcutBinCount = countOffcutBins(this.problem);
+    const search = new StrategySearch({ ...this.problem, bins: this.problem.bins.slice(offcutBinCount) }, this.context);
+    yield* search.minimizeNewCount(deadline);
+    const patterns = search
+      .getBestPatterns()
+      .map(({ binIndex, root }) => ({ binIndex: binIndex + offcutBinCount, root }));
+    yield* this.pool.addPatterns(patterns);
+  }
+
+  /** Places as much as possible on the fewest new pieces. */
+  *minimizeNewCount(deadline: number): Task {
     const { problem, context, pool } = this;
     const { meter } = context;
     if (problem.job.kind === 'sheet') yield* pool.addPatterns(yield* packFirstFit(problem, 'y', meter));
     yield* pool.addPatterns(yield* packFirstFit(problem, 'x', meter));
-    if (!this.isEverythingPlaced()) yield* this.maximizePlaced(meter.splitDeadline(deadline, 0.8));
+    const { partCount } = this.getBestScore();
+    if (partCount === 0) return;
+    if (partCount < sumQuantities(problem.items))
+      yield* this.maximizePlaced(meter.splitDeadline(deadline, SHORTAGE_SHARE));
 
     const patterns = this.getBestPatterns();
     const search = new NewCountSearch(yield* restrictToPlaced(problem, patterns, meter), patterns, context);
     yield* search.run(deadline);
     if (search.patterns !== patterns) yield* pool.addPatterns(search.patterns);
-    return search.lowerBound;
+    this.newCountBound = search.lowerBound;
   }
 
+  /** Anneals the stock area, then tries to fit everything on less than the best area so far. */
   *minimizeWaste(deadline: number): Task {
     const { context } = this;
     const { meter } = context;
-    yield* this.annealBest('fewer_new', createLeastWasteObjective(this.problem), meter.splitDeadline(deadline, 0.5));
+    yield* this.annealBest(
+      'fewer_new',
+      createLeastWasteObjective(this.problem),
+      meter.splitDeadline(deadline, WASTE_ANNEALING_SHARE),
+    );
     const initial = this.getBestPatterns();
     const problem = yield* restrictToPlaced(this.problem, initial, meter);
     const maxNewCount = this.getBestScore().newCount;
@@ -89,31 +118,9 @@ export class StrategySearch {
   }
 
   *minimizeCuts(deadline: number): Task {
-    const { problem, context } = this;
-    const { meter } = context;
-    const objective = createFewestCutsObjective(problem);
-    if (E_CG > 0 && canSolveAsProgram(problem) && this.isEverythingPlaced()) {
-      const maxNewCount = getEasierCutsAllowance(this.getBestScore().newCount);
-      const program = new PatternProgram(problem, {
-        getCost: objective.getCost,
-        unplacedCost: 50,
-        maxNewCount: maxNewCount - 0.5,
-      });
-      yield* program.addPatterns(this.getBestPatterns('easier_cuts'), meter);
-      yield* generateColumns(program, objective.moves.gapPenalty, meter.splitDeadline(deadline, E_CG), context);
-      const rounded = yield* roundProgram(program, maxNewCount, context);
-      const patterns = yield* completePatterns(
-        problem,
-        rounded,
-        maxNewCount,
-        meter.splitDeadline(deadline, 0.2),
-        context,
-      );
-      if (patterns)
-        yield* this.pool.addPatterns(
-          yield* anneal(problem, patterns, objective, limitNewCount(maxNewCount), deadline, context),
-          'easier_cuts',
-        );
+    const objective = createFewestCutsObjective(this.problem);
+    if (isRepetitive(this.pool.getBest('fewer_new')) && canSolveAsProgram(this.problem)) {
+      yield* this.chooseEasierPatterns(objective, deadline);
     }
     yield* this.annealBest('easier_cuts', objective, deadline);
   }
@@ -123,7 +130,7 @@ export class StrategySearch {
   }
 
   *maximizeLeftovers(deadline: number): Task {
-    yield* this.annealBest('offcut_first', createUsefulLeftoversObjective(this.problem), deadline);
+    yield* this.annealBest('offcut_first', createReusableLeftoversObjective(this.problem), deadline);
   }
 
   private *maximizePlaced(deadline: number): Task {
@@ -133,19 +140,43 @@ export class StrategySearch {
     const start = this.getBestPatterns();
     const mayAllFit = (yield* getNewCountBound(problem, meter)) <= limits.maxNewCount;
     const complete = mayAllFit
-      ? yield* packWithinLimits(problem, start, limits, meter.splitDeadline(deadline, 0.7), context)
+      ? yield* packWithinLimits(problem, start, limits, meter.splitDeadline(deadline, PLACE_ALL_SHARE), context)
       : null;
     yield* pool.addPatterns(
       complete ?? (yield* anneal(problem, start, createMostPlacedObjective(problem), limits, deadline, context)),
     );
   }
 
-  private *annealBest(strategy: Strategy, objective: Objective, deadline: number): Task {
-    const start = this.getBestPatterns(strategy);
-    if (start.length === 0) return;
+  /** Annealing keeps the repeats of a production run, so only the relaxation can trade its stock for fewer cuts. */
+  private *chooseEasierPatterns({ getCost, moves }: SolutionObjective, deadline: number): Task {
+    const { context } = this;
+    const { meter } = context;
+    const start = this.getBestPatterns('easier_cuts');
+    const problem = yield* restrictToPlaced(this.problem, start, meter);
+    const maxNewCount = getEasierCutsAllowance(this.getBestScore().newCount);
+    // One piece is held back for the items that rounding leaves over.
+    const program = new PatternProgram(problem, {
+      getCost,
+      unplacedCost: UNPLACED_ITEM_COST,
+      maxNewCount: Math.max(0, maxNewCount - 1),
+    });
+    yield* program.addPatterns(start, meter);
+    yield* generateColumns(program, moves.gapPenalty, meter.splitDeadline(deadline, CUT_PRICING_SHARE), context);
+    const patterns = yield* roundProgram(
+      program,
+      maxNewCount,
+      meter.splitDeadline(deadline, CUT_ROUNDING_SHARE),
+      context,
+    );
+    if (patterns) yield* this.pool.addPatterns(patterns, 'easier_cuts');
+  }
+
+  private *annealBest(strategy: Strategy, objective: SolutionObjective, deadline: number): Task {
+    const solution = this.pool.getBest(strategy);
+    if (solution.runs.length === 0 || this.context.meter.progress >= deadline) return;
     const { newCount } = this.getBestScore();
-    const limits = limitNewCount(strategy === 'easier_cuts' ? getEasierCutsAllowance(newCount) : newCount);
-    const patterns = yield* anneal(this.problem, start, objective, limits, deadline, this.context);
+    const maxNewCount = strategy === 'easier_cuts' ? getEasierCutsAllowance(newCount) : newCount;
+    const patterns = yield* annealSolution(this.problem, solution, objective, maxNewCount, deadline, this.context);
     yield* this.pool.addPatterns(patterns, strategy);
   }
 }

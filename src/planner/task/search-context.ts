@@ -16,11 +16,19 @@ export const SEARCH_DEADLINE = 0.95;
 const SEED = 1;
 const WORK_PER_PIECE = 120_000;
 /** Up to this many pieces the budget is proportional to the job; beyond it, it grows ever more slowly. */
-const PROPORTIONAL_PIECE_COUNT = 180;
-const LARGE_JOB_EXPONENT = 0.3;
+const PROPORTIONAL_PIECE_COUNT = 140;
+const LARGE_JOB_EXPONENT = 0.28;
+/** Further copies of a part hardly make a job harder. */
+const MAX_FULL_WEIGHT_QUANTITY = 30;
+const FURTHER_COPY_WEIGHT = 0.02;
+/** A choice of stock makes a small job count as larger, up to this many pieces. */
+const SMALL_JOB_PIECE_COUNT = 45;
 
-function getDefaultWorkLimit(pieceCount: number): number {
-  const relativeSize = Math.max(pieceCount, 1) / PROPORTIONAL_PIECE_COUNT;
+function getDefaultWorkLimit({ parts, stock }: PlanningJob, pieceCount: number): number {
+  const fullWeightCount = parts.reduce((sum, part) => sum + Math.min(part.quantity, MAX_FULL_WEIGHT_QUANTITY), 0);
+  const partWeight = fullWeightCount + FURTHER_COPY_WEIGHT * (pieceCount - fullWeightCount);
+  const smallJobWeight = Math.min(partWeight + Math.min(stock.length, 2 * partWeight), SMALL_JOB_PIECE_COUNT);
+  const relativeSize = Math.max(partWeight, smallJobWeight, 1) / PROPORTIONAL_PIECE_COUNT;
   return WORK_PER_PIECE * PROPORTIONAL_PIECE_COUNT * Math.min(relativeSize, relativeSize ** LARGE_JOB_EXPONENT);
 }
 
@@ -30,6 +38,6 @@ export function createSearchContext(job: PlanningJob, { effort = 1, timeLimitMs 
   if (pieceCount > MAX_JOB_PIECE_COUNT) {
     throw new RangeError(`job.parts holds ${pieceCount} pieces; the maximum is ${MAX_JOB_PIECE_COUNT}`);
   }
-  const workLimit = timeLimitMs === undefined ? effort * getDefaultWorkLimit(pieceCount) : Infinity;
+  const workLimit = timeLimitMs === undefined ? effort * getDefaultWorkLimit(job, pieceCount) : Infinity;
   return { meter: new WorkMeter(workLimit, timeLimitMs), random: new Random(SEED) };
 }
