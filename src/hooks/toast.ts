@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { describeError } from '@/lib/text/describe-error';
@@ -10,15 +11,20 @@ export interface ToastProps {
   onUndo?: () => void;
 }
 
+function presentToast(
+  type: 'success' | 'error',
+  message: string,
+  visibilityTime: number,
+  props: ToastProps = {},
+): void {
+  Toast.show({ type, text1: message, props, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showToast(message: string, props: ToastProps = {}): void {
-  Toast.show({
-    type: 'success',
-    text1: message,
-    props,
-    visibilityTime: props.onUndo ? UNDO_DURATION_MS : CONFIRMATION_DURATION_MS,
-  });
+  presentToast('success', message, props.onUndo ? UNDO_DURATION_MS : CONFIRMATION_DURATION_MS, props);
 }
 
 export function showErrorToast(error: unknown): void {
-  Toast.show({ type: 'error', text1: describeError(error), props: {}, visibilityTime: ERROR_DURATION_MS });
+  presentToast('error', describeError(error), ERROR_DURATION_MS);
 }

@@ -7,7 +7,7 @@ import { findSessionToResume } from '@/workflows/sessions/session-records';
 import { showErrorToast } from './toast';
 import { useWorkshop } from './use-command';
 
-/** Once per launch: retries queued feedback, and returns to the cutting session that was under way. */
+/** Once per launch: retries queued feedback, clears the cache and returns to the active cutting session. */
 export function useLaunchTasks(): void {
   const workshop = useWorkshop();
   const [launchPath] = useState(usePathname());
@@ -15,6 +15,8 @@ export function useLaunchTasks(): void {
   useEffect(() => {
     // A message that cannot be sent stays in the outbox, where the feedback screen shows it.
     sendQueuedFeedback(workshop).catch(() => undefined);
+    // Copies from earlier exports and imports are no longer needed, and the next launch tries again.
+    workshop.device.files.clearCache().catch(() => undefined);
     if (launchPath !== '/') return;
     findSessionToResume(workshop).then((session) => session && router.push(`/sessions/${session.id}`), showErrorToast);
   }, [workshop, launchPath]);

@@ -32,6 +32,7 @@ export function FormTextField({ name, next, isErrorHidden, ...props }: FormTextF
       {...(next && {
         enterKeyHint: 'next',
         submitBehavior: 'submit',
+        // The older name of the option above, which is the only one that react-native-web reads.
         blurOnSubmit: false,
         onSubmitEditing: () => (typeof next === 'string' ? focusField(control, next) : next()),
       })}

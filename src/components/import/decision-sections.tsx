@@ -9,6 +9,7 @@ import { MaterialPicker } from '../materials/material-picker';
 import { Card } from '../ui/card';
 import { ExpandableRows } from '../ui/expandable-rows';
 import { Column } from '../ui/layout';
+import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Caption } from '../ui/text';
@@ -59,9 +60,22 @@ export function MaterialsSection({
 
 export function ProblemsSection({ preview: { problems }, decisions, onChange }: DecisionProps): ReactElement {
   const { rounding, corrections } = decisions;
+  const [ambiguousText] = problems.flatMap(({ row, fix }) =>
+    fix?.cause === 'ambiguous_separator' ? [row.cells[fix.field]] : [],
+  );
   return (
     <>
-      {(rounding !== null || problems.some(({ fix }) => fix?.isOffGrid)) && (
+      {ambiguousText && (
+        <Notice
+          tone="warning"
+          message={`In sizes such as “${ambiguousText}”, the separator could mean thousands or decimals.`}
+          action={{
+            label: 'Read all as thousands',
+            onPress: () => onChange({ decimalMark: ambiguousText.includes(',') ? '.' : ',' }),
+          }}
+        />
+      )}
+      {(rounding !== null || problems.some(({ fix }) => fix?.cause === 'off_grid')) && (
         <Section title="Rounding" caption="Some sizes fall between whole units.">
           <SegmentedControl
             label="Rounding"

@@ -58,6 +58,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={placeholder}
           maxFontSizeMultiplier={1.6}
+          // On iOS this also gives a numeric keypad the button that closes it.
+          enterKeyHint={props.multiline ? undefined : 'done'}
           {...props}
           style={[styles.input, props.multiline && styles.multiline]}
           onFocus={(event) => {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { captureScreen, releaseCapture } from 'react-native-view-shot';
+import { captureScreen } from 'react-native-view-shot';
 
 import type { ScreenshotSource } from '../device';
 
@@ -29,12 +29,6 @@ export const expoScreenshotSource: ScreenshotSource = {
     }
   },
 
-  async captureScreen() {
-    const captureUri = await captureScreen({ format: 'png' });
-    try {
-      return await encodeAsJpeg(captureUri);
-    } finally {
-      releaseCapture(captureUri);
-    }
-  },
+  // As a data URI the capture leaves no file behind, and iOS would give a file's path without its scheme.
+  captureScreen: async () => encodeAsJpeg(await captureScreen({ format: 'png', result: 'data-uri' })),
 };

@@ -55,7 +55,7 @@ export interface HeaderReading {
 
 function splitWords(text: string): string[] {
   return (
-    foldText(normalizeLengthText(text))
+    foldText(text)
       .replace(/#/g, ' no')
       .match(/[a-z0-9]+|["']/g) ?? []
   );
@@ -73,7 +73,7 @@ function findMeaning(name: string): Omit<HeaderReading, 'unit'> | undefined {
 
 /** Reads a header such as `Length - raw`, `length_mm` or `Länge [cm]`. */
 export function readHeader(header: string): HeaderReading | null {
-  const spaced = header.replace(/([a-z])([mc]m)$/i, '$1 $2');
+  const spaced = normalizeLengthText(header).replace(/([a-z])([mc]m)$/i, '$1 $2');
   const unit = splitWords(spaced).map(parseWrittenUnit).filter(Boolean).pop() ?? null;
   const withoutRemark = spaced.replace(/[([].*$/s, '');
   for (const text of [spaced, withoutRemark]) {

@@ -10,13 +10,20 @@ import type { SourceList, SourceRow } from './types';
 
 export interface ImportDecisions {
   rounding: RoundingDirection | null;
+  /** Set where the maker has said what a separator means. */
+  decimalMark: SourceList['decimalMark'];
   /** Cells that the maker has corrected, by line. */
   corrections: Record<number, SourceRow['cells']>;
   /** The material for each group, by group name. Null leaves the group out. */
   materialIds: ReadonlyMap<string, string | null>;
 }
 
-export const NO_DECISIONS: ImportDecisions = { rounding: null, corrections: {}, materialIds: new Map() };
+export const NO_DECISIONS: ImportDecisions = {
+  rounding: null,
+  decimalMark: null,
+  corrections: {},
+  materialIds: new Map(),
+};
 
 export interface PreviewPart {
   line: number;
@@ -74,7 +81,7 @@ export function buildImportPreview(
       preview.unassignedRowCount += rows.length;
       continue;
     }
-    const options = { ...material, decimalMark: list.decimalMark, rounding };
+    const options = { ...material, decimalMark: decisions.decimalMark ?? list.decimalMark, rounding };
     for (const row of rows) {
       const reading = readRow(row, options);
       if (reading.status === 'part')

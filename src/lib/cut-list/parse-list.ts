@@ -6,10 +6,13 @@ import { MAX_PARTS_LIST_BYTES, MAX_PARTS_LIST_ROW_COUNT } from '@/model/limits';
 
 import type { DecimalMark } from '../length/parse-number';
 import { formatByteCount, formatInteger } from '../text/phrases';
-import { guessColumns, readHeaderRow } from './assign-columns';
+import { readHeaderRow } from './assign-columns';
+import { readHeader } from './header-names';
 import { parseTypedLine } from './parse-typed-line';
 import { splitSize } from './split-size';
-import { type Delimiter, DELIMITERS, splitTable, type TableLine } from './split-table';
+import { splitTable, type TableLine } from './split-table';
+import { findStatedUnit, readUnitsRow } from './stated-units';
+import { countUsedColumns, findTableFormat, type TableFormat } from './table-format';
 import type { Column, ColumnRole, SourceList, SourceRow } from './types';
 
 export interface ListOptions {
@@ -18,15 +21,6 @@ export interface ListOptions {
   roleOverrides?: Record<number, ColumnRole>;
 }
 
-interface TableFormat {
-  delimiter: Delimiter;
-  columns: Column[];
-  /** 0 where the table has no header. */
-  headerLine: number;
-}
-
-const SAMPLE_LENGTH = 10_000;
-const MAX_TITLE_LINE_COUNT = 30;
 const MAX_COLUMN_COUNT = 200;
 
 export function assertListWithinSizeLimit(byteCount: number): void {
@@ -46,46 +40,6 @@ function assertRowCountWithinLimit(rowCount: number): void {
 export function decodeListBytes(bytes: Uint8Array): string {
   assertListWithinSizeLimit(bytes.length);
   return legacyHookDecode(bytes);
-}
-
-function countUsedColumns({ columns }: TableFormat): number {
-  return columns.filter(({ role }) => role !== 'ignored').length;
-}
-
-function detectFormat(sample: string, delimiter: Delimiter, kind: StockKind): TableFormat | null {
-  const { lines } = splitTable(sample, delimiter);
-  for (const [index, { line, cells }] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
-    const columns = readHeaderRow(cells);
-    if (!columns) continue;
-    const format = { delimiter, columns, headerLine: line };
-    const dataLines = lines.slice(index + 1);
-    // A title such as "Dimensions" names one column too. It is a header only where no fuller one follows.
-    const isTitle =
-      countUsedColumns(format) === 1 &&
-      dataLines.some((later) => later.cells.length > cells.length || readHeaderRow(later.cells));
-    const isRagged = delimiter === ' ' && dataLines.some((later) => later.cells.length !== cells.length);
-    if (!isTitle && !isRagged) return format;
-  }
-  if (delimiter === ' ') return null;
-
-  const dividedLines = lines.filter(({ cells }) => cells.length > 1);
-  const columns = guessColumns(
-    dividedLines.map(({ cells }) => cells),
-    kind === 'sheet' ? 2 : 1,
-  );
-  const hasRole = (role: ColumnRole): boolean => columns.some((column) => column.role === role);
-  // Typed lines hold commas and wide gaps as well, so a combined size counts as a column only between tabs.
-  const hasSides = hasRole(kind === 'sheet' ? 'width' : 'length') || (hasRole('size') && delimiter === '\t');
-  return hasSides && 2 * dividedLines.length >= lines.length ? { delimiter, columns, headerLine: 0 } : null;
-}
-
-/** Prefers a format that finds a header, then the one that understands the most columns. */
-function findTableFormat(text: string, kind: StockKind): TableFormat | undefined {
-  const sample = text.length > SAMPLE_LENGTH ? text.slice(0, text.lastIndexOf('\n', SAMPLE_LENGTH) + 1) : text;
-  return DELIMITERS.flatMap((delimiter) => detectFormat(sample, delimiter, kind) ?? []).sort(
-    (first, second) =>
-      Math.sign(second.headerLine) - Math.sign(first.headerLine) || countUsedColumns(second) - countUsedColumns(first),
-  )[0];
 }
 
 function applyOverrides(columns: Column[], overrides: Record<number, ColumnRole>): Column[] {
@@ -114,10 +68,14 @@ function toSourceRow({ line, cells }: TableLine, columns: Column[]): SourceRow {
 }
 
 function listAssumptions(columns: Column[], headerLine: number): string[] {
-  const notes = headerLine === 0 ? ['The list has no header row, so the columns are a guess. Check them.'] : [];
-  return columns.some(({ role }) => role === 'quantity')
-    ? notes
-    : [...notes, 'No quantity column was found, so each row counts as 1.'];
+  const lengthHeader = columns.find(({ role }) => role === 'length')?.header;
+  const notes: string[] = [];
+  if (headerLine === 0) notes.push('The list has no header row, so the columns are a guess. Check them.');
+  if (lengthHeader && readHeader(lengthHeader)?.meaning !== 'length')
+    notes.push(`“${lengthHeader}” is read as the length, the side along the grain.`);
+  if (!columns.some(({ role }) => role === 'quantity'))
+    notes.push('No quantity column was found, so each row counts as 1.');
+  return notes;
 }
 
 function parseTable(text: string, format: TableFormat, options: ListOptions): Omit<SourceList, 'decimalMark'> {
@@ -132,6 +90,7 @@ function parseTable(text: string, format: TableFormat, options: ListOptions): Om
   const getHeaderKey = (columns: Column[]): string => columns.map(({ role, unit }) => `${role}:${unit}`).join();
   const rows: SourceRow[] = [];
   let columns = firstColumns;
+  let lastHeaderLine = format.headerLine;
   for (const tableLine of lines) {
     if (tableLine.line < format.headerLine) {
       rows.push({ ...toSourceRow(tableLine, []), skipReason: 'Above the header' });
@@ -139,10 +98,15 @@ function parseTable(text: string, format: TableFormat, options: ListOptions): Om
     }
     // A list in sections repeats its header, sometimes with other columns.
     const header = readHeaderRow(tableLine.cells);
-    const isHeader =
-      header && (tableLine.line === format.headerLine || countUsedColumns({ ...format, columns: header }) > 1);
-    if (isHeader) columns = getHeaderKey(header) === getHeaderKey(format.columns) ? firstColumns : header;
-    else rows.push(toSourceRow(tableLine, columns));
+    const isHeader = header && (tableLine.line === format.headerLine || countUsedColumns({ columns: header }) > 1);
+    if (isHeader) {
+      columns = getHeaderKey(header) === getHeaderKey(format.columns) ? firstColumns : header;
+      lastHeaderLine = tableLine.line;
+      continue;
+    }
+    const units = tableLine.line === lastHeaderLine + 1 ? readUnitsRow(tableLine.cells) : null;
+    if (units) columns.forEach((column, index) => (column.unit = units[index] ?? column.unit));
+    rows.push({ ...toSourceRow(tableLine, columns), skipReason: units ? 'The units of the columns' : undefined });
   }
 
   const sampleLine = lines.find(
@@ -196,5 +160,14 @@ export function parseList(rawText: string, options: ListOptions): SourceList {
   const format = findTableFormat(text, options.kind);
   const list = format ? parseTable(text, format, options) : parseTypedLines(text, options.kind);
   if (!list.rows.some((row) => /\d/.test(row.text))) throw new UserFacingError('No sizes were found in this list.');
-  return { ...list, decimalMark: findDecimalMark(list.rows) };
+  const statedUnit = findStatedUnit(list.rows.filter((row) => row.skipReason).map((row) => row.text));
+  return {
+    columns: list.columns,
+    rows: list.rows.map((row) => ({
+      ...row,
+      units: { length: row.units.length ?? statedUnit, width: row.units.width ?? statedUnit },
+    })),
+    notes: statedUnit ? [...list.notes, `Sizes with no unit are read in ${statedUnit}, as the list says.`] : list.notes,
+    decimalMark: findDecimalMark(list.rows),
+  };
 }

@@ -5,7 +5,7 @@ import type { MaterialInput } from '@/model/material';
 import type { PartInput } from '@/model/project';
 
 import { formatLength } from '../length/format-length';
-import { parseLength } from '../length/parse-length';
+import { normalizeLengthText, type ParsedLength, parseLength } from '../length/parse-length';
 import type { DecimalMark } from '../length/parse-number';
 import { type RoundingDirection, validateParsedLength } from '../length/validate-length';
 import { parseWrittenUnit, type WrittenUnit } from '../length/written-unit';
@@ -24,7 +24,7 @@ export interface RowProblem {
   status: 'problem';
   message: string;
   /** Values for one side, any of which would settle the problem. */
-  fix?: { field: SideField; values: number[]; isOffGrid: boolean };
+  fix?: { field: SideField; values: number[]; cause: ParsedLength['status'] };
 }
 
 export type RowReading =
@@ -37,7 +37,8 @@ const ALONG_WIDTH = /^(w|width|widthwise|across|cross|along.width|v|vertical|lar
 /** MaxCut writes 2 for "same as material". */
 const MATERIAL_DEFAULT = /^(|2|default|same as material)$/;
 const NOT_SAWN = /band|edging|chant|kante|umleimer|hardware|quincaillerie|accessoire|beschlag/;
-const TOTAL_ROW = /^(sub ?total|grand total|totals?|totaux|sum|summe|gesamt|somme)\b/;
+const TOTAL_ROW =
+  /^(sub ?total|grand total|totals?|totaux|sum|summe|gesamt|somme)( (area|length|parts|pieces))?:?( ·|$)/;
 
 export function findSkipReason({ cells, text, skipReason, doubt }: SourceRow): string | null {
   if (skipReason) return skipReason;
@@ -45,8 +46,8 @@ export function findSkipReason({ cells, text, skipReason, doubt }: SourceRow): s
   if (cells.rowType && NOT_SAWN.test(foldText(cells.rowType))) return 'Edge banding or hardware';
   if (doubt) return null;
   if (cells.quantity && Number(cells.quantity) === 0) return 'Quantity is 0';
-  if (!(cells.length && cells.width) && TOTAL_ROW.test(foldText(text))) return 'A total';
-  const isHeading = !cells.width && !cells.quantity && !/\d/.test(cells.length ?? '');
+  if (TOTAL_ROW.test(foldText(cells.label || text))) return 'A total';
+  const isHeading = !/\d/.test(normalizeLengthText(`${cells.length} ${cells.width} ${cells.quantity}`));
   return isHeading ? 'No sizes' : null;
 }
 
@@ -77,12 +78,12 @@ function readSide(row: SourceRow, field: SideField, options: RowOptions, notes: 
     const fix = {
       field,
       values: validation.suggestions.map(({ value }) => value),
-      isOffGrid: parsed.status === 'off_grid',
+      cause: parsed.status,
     };
     return { status: 'problem', message: `${name} “${text}”: ${validation.message}`, fix };
   }
   if (/^[~≈]/.test(text) && !rounding) {
-    const fix = { field, values: [validation.value], isOffGrid: true };
+    const fix = { field, values: [validation.value], cause: 'off_grid' as const };
     return {
       status: 'problem',
       message: `${name} “${text}” is marked as approximate. Confirm it or type the exact size.`,
@@ -137,7 +138,7 @@ export function readRow(row: SourceRow, options: RowOptions): RowReading {
 
   const isSwapped = grain === 'width' && width !== null;
   if (isSwapped) notes.push('Length and width were swapped so that length follows the grain');
-  const label = truncateText(row.cells.label || `Line ${row.line}`, MAX_NAME_LENGTH);
+  const label = truncateText(row.cells.label || 'Part', MAX_NAME_LENGTH);
   const size = isSwapped ? { length: width, width: length } : { length, width };
   return { status: 'part', part: { label, ...size, quantity, grainLocked: grain !== 'free' }, notes };
 }

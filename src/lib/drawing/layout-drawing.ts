@@ -94,7 +94,8 @@ function buildCallouts(regions: DrawnRegion[], stockBox: Box, fontSize: number):
     const maxX = stockBox.x + stockBox.width - (targets.length - index - 0.5) * spacing;
     const x = Math.min(Math.max(target.x, minX), maxX);
     minX = x + spacing;
-    path += `M${target.x} ${target.y}L${x} ${top}`;
+    // The leader ends in a small ring, because alone it would look like a kerf.
+    path += `M${x} ${top}L${target.x} ${target.y + 1}a1 1 0 1 1 0.01 0`;
     lines.push({ text: `#${target.partNumber}`, x, y: top + fontSize, fontSize, isBold: true, isVertical: false });
   });
   return { lines, path };

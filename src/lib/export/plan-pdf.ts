@@ -24,6 +24,9 @@ const PAGE_SIZES: Record<Unit, PdfDocument['pageSize']> = {
 const PAGE_MARGIN = 36;
 const MAX_DRAWING_HEIGHT = 340;
 const DRAWING_FONT_SIZE = 8.5;
+const MEASURING_NOTE =
+  'Measure a rip from the top edge of the piece in hand, as drawn, and any other cut from its left. ' +
+  'Keep the blade on the waste side.';
 
 const STYLES = new Markup(`
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -31,7 +34,7 @@ const STYLES = new Markup(`
   h1 { margin: 0; font-size: 20pt; }
   h2 { margin: 14pt 0 4pt; font-size: 12pt; break-after: avoid; }
   h1, h2, p, td { overflow-wrap: anywhere; }
-  p { margin: 2pt 0 6pt; }
+  p { margin: 4pt 0 6pt; }
   table { width: 100%; border-collapse: collapse; }
   .page { table-layout: fixed; }
   .page > * > tr > td { padding: 0; }
@@ -108,6 +111,7 @@ function renderOverview({ plan, unplaced }: PlanRecords, views: LayoutView[]): M
       [figures.map(({ value }) => value)],
     )}
     ${renderTable(['Where the stock goes', 'Amount'], [...breakdownRows, ['Stock opened', formatExactArea(breakdown.stock, material)]])}
+    <p>${MEASURING_NOTE}</p>
     <h2>Cut list</h2>
     ${renderPartsTable(
       parts.map((part, index) => ({ partNumber: index + 1, part, count: part.quantity })),
@@ -138,7 +142,7 @@ function renderLayoutGroup(group: LayoutView[], scale: number): Markup {
     <p>${joinDetails(formatSize(view.stock, unit), view.stock.location, describeRepeats(group))}</p>
     ${renderDrawingSvg(buildLayoutDrawing(view, { scale, fontSize: DRAWING_FONT_SIZE }))}
     ${renderPartsTable(partLines, unit)}
-    ${stepRows.length > 0 && renderTable(['Step', 'Pick up', kind === 'sheet' ? 'From top or left' : 'From the left', 'Comes off'], stepRows)}
+    ${stepRows.length > 0 && renderTable(['Step', 'Pick up', 'Cut', 'Comes off'], stepRows)}
   </section>`;
 }
 

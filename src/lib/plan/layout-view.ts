@@ -21,6 +21,8 @@ export interface LayoutView {
   layout: Layout;
   material: MaterialInput;
   stock: SnapshotStock;
+  /** An offcut's code, or a new piece's number among the plan's new pieces. */
+  stockName: string;
   placedParts: PlacedPart[];
   steps: CutStep[];
 }
@@ -44,6 +46,8 @@ export function getStepResult(step: CutStep, kerf: number): CutResult {
 export function buildLayoutViews({ plan, layouts, steps }: Omit<PlanRecords, 'unplaced'>): LayoutView[] {
   const { material, parts, stock } = plan.snapshot;
   const stockById = indexById(stock);
+  let newPieceCount = 0;
+  const stockNames = stock.map(({ code }) => code ?? String(++newPieceCount));
   const partIndexById = new Map(parts.map((part, index) => [part.id, index]));
   const stepsByLayoutId = groupBy(steps, (step) => step.layoutId);
 
@@ -59,6 +63,7 @@ export function buildLayoutViews({ plan, layouts, steps }: Omit<PlanRecords, 'un
     layout,
     material,
     stock: requireValue(stockById.get(layout.stockItemId), `snapshot stock ${layout.stockItemId}`),
+    stockName: stockNames[layout.index],
     placedParts: layout.placements.map(resolvePlacement),
     steps: stepsByLayoutId.get(layout.id) ?? [],
   }));
@@ -81,6 +86,6 @@ export function groupIdenticalLayouts(views: LayoutView[]): LayoutView[][] {
 export function getLayoutTitle(group: LayoutView[]): string {
   const [{ stock, material }] = group;
   const noun = stock.origin === 'offcut' ? 'offcut' : STOCK_NOUNS[material.kind];
-  const names = group.map((view) => view.stock.code ?? String(view.layout.index + 1));
+  const names = group.map((view) => view.stockName);
   return `${capitalizeFirst(noun)}${group.length > 1 ? 's' : ''} ${formatList(names)}`;
 }
