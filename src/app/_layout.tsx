@@ -3,27 +3,19 @@ import type { ReactElement } from 'react';
 import { Provider } from 'react-redux';
 
 import { RecoveryScreen } from '@/components/data/recovery-screen';
-import { Screen } from '@/components/nav/screen';
+import { RenderErrorScreen } from '@/components/shell/render-error-screen';
 import { RootShell } from '@/components/shell/root-shell';
 import { WorkshopStack } from '@/components/shell/workshop-stack';
-import { StatusView } from '@/components/ui/status-view';
 import { WorkshopContext } from '@/hooks/use-command';
 import { useStartup } from '@/hooks/use-startup';
 
-export const unstable_settings = { anchor: '(tabs)' };
+// A boundary around each screen leaves Back and the tabs working after a render error.
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: RenderErrorScreen };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactElement {
   return (
     <RootShell>
-      <Screen title="Sawrack" placement="alone">
-        <StatusView
-          icon="alert-circle-outline"
-          tone="danger"
-          title="This screen couldn’t be shown"
-          message="Everything that you saved is still on this device."
-          action={{ label: 'Try again', icon: 'refresh', onPress: () => void retry() }}
-        />
-      </Screen>
+      <RenderErrorScreen {...props} placement="alone" />
     </RootShell>
   );
 }

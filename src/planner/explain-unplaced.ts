@@ -11,16 +11,16 @@ export interface ClosestStock {
 
 /** The stock that comes closest to holding an unplaced part, or null where the job has none. */
 export function findClosestStock(part: PartShape, job: Pick<PlanningJob, 'stock' | 'trim'>): ClosestStock | null {
-  let closest: ClosestStock | null = null;
-  for (const stock of job.stock) {
-    const shortfall = measureShortfall(part, getUsableSize(stock, job.trim), stock.hasGrain);
-    if (closest && getTotalShortfall(closest.shortfall) <= getTotalShortfall(shortfall)) continue;
-    closest = {
-      stock,
-      shortfall,
-      appliedTrim: getAppliedTrim(stock, job.trim),
-      fitsWithoutTrim: canFit(part, stock, stock.hasGrain),
-    };
-  }
-  return closest;
+  const candidates = job.stock.map((stock) => ({
+    stock,
+    shortfall: measureShortfall(part, getUsableSize(stock, job.trim), stock.hasGrain),
+    appliedTrim: getAppliedTrim(stock, job.trim),
+    fitsWithoutTrim: canFit(part, stock, stock.hasGrain),
+  }));
+  candidates.sort(
+    (first, second) =>
+      getTotalShortfall(first.shortfall) - getTotalShortfall(second.shortfall) ||
+      Number(second.fitsWithoutTrim) - Number(first.fitsWithoutTrim),
+  );
+  return candidates[0] ?? null;
 }

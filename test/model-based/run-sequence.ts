@@ -20,6 +20,12 @@ const OPERATION_NAMES = Object.keys(OPERATIONS) as OperationName[];
 const SET_UP: OperationName[] = ['createMaterial', 'addStock', 'createProject', 'addPart'];
 const START_CUTTING: OperationName[] = ['generatePlans', 'choosePlan', 'startSession', 'completeStep'];
 const FINISH_CUTTING: OperationName[] = [...Array<OperationName>(5).fill('completeStep'), 'completeSession'];
+/** Pairs whose second operation seldom finds a target without the first. */
+const OPERATION_PAIRS: OperationName[][] = [
+  ['completeStep', 'abandonSession'],
+  ['addPart', 'movePart'],
+  ['createMaterial', 'deleteMaterial'],
+];
 
 /** A device with repeatable IDs, and a clock that is sometimes set back. */
 function openSeededWorkshop(deviceIndex: number, sampler: Sampler): Promise<TestWorkshop> {
@@ -100,10 +106,10 @@ export async function runSequence(seed: number): Promise<string[]> {
       [second, first],
     ]);
     const percentile = sampler.pickInteger(1, 100);
-    if (percentile <= 58) return runOperations(target, [sampler.pick(OPERATION_NAMES)]);
-    if (percentile <= 72) return runOperations(target, START_CUTTING.slice(0, sampler.pickInteger(2, 4)));
-    if (percentile <= 81) return runOperations(target, FINISH_CUTTING);
-    if (percentile <= 86) return runOperations(target, ['completeStep', 'abandonSession']);
+    if (percentile <= 53) return runOperations(target, [sampler.pick(OPERATION_NAMES)]);
+    if (percentile <= 67) return runOperations(target, START_CUTTING.slice(0, sampler.pickInteger(2, 4)));
+    if (percentile <= 76) return runOperations(target, FINISH_CUTTING);
+    if (percentile <= 86) return runOperations(target, sampler.pick(OPERATION_PAIRS));
     trace.push(`${target === first ? 1 : 2}:import(${percentile})`);
     if (percentile <= 97) return checkMerge(target, other);
     return percentile <= 99 ? checkReplace(target, other) : eraseEverything(target);
@@ -113,8 +119,13 @@ export async function runSequence(seed: number): Promise<string[]> {
     await runOperations(first, [...SET_UP, ...START_CUTTING.slice(0, sampler.pickInteger(0, 4))]);
     await checkMerge(second, first);
     for (let round = 0; round < ROUND_COUNT; round++) await runRound();
+    if (sampler.pickInteger(1, 4) === 1) {
+      // Both devices cut before they merge, so they may consume the same piece.
+      for (const workshop of [first, second]) await runOperations(workshop, [...START_CUTTING, ...FINISH_CUTTING]);
+    }
     trace.push('final merges');
     await checkMerge(first, second);
+    await runOperations(first, ['confirmChecked']);
     await checkMerge(second, first);
     await checkReplace(first, second);
   } catch (error) {

@@ -122,8 +122,11 @@ describe('in a workshop with records', () => {
   });
 
   test('a UTF-16 parts list is read without a native decoder', async () => {
-    const file = storePickedFile(device, 'list.csv', readFileSync('test/fixtures/cut-lists/opencutlist-fr-utf16.csv'));
-    renderApp({ ...device, pickFile: async () => file }, `/projects/${recordIds.project}/import`);
+    const bytes = readFileSync('test/fixtures/cut-lists/opencutlist-fr-utf16.csv');
+    renderApp(
+      { ...device, pickFile: async () => storePickedFile(device, 'list.csv', bytes) },
+      `/projects/${recordIds.project}/import`,
+    );
     await tapButton(/Choose a file/);
     await expectText('Étagère');
   });
@@ -154,10 +157,11 @@ describe('in a workshop with records', () => {
     expect(screen.getByLabelText('Length')).toHaveDisplayValue('900');
   });
 
-  test('a render error gets a screen of its own', async () => {
+  test('a render error gets a screen of its own and leaves the tabs usable', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     renderApp({ ...device, getDiagnostics: () => requireValue<never>(null, 'diagnostics') }, '/settings');
     await expectText('This screen couldn’t be shown');
+    expect(screen.getByRole('tab', { name: 'Projects' })).toBeOnTheScreen();
     consoleError.mockRestore();
   });
 });

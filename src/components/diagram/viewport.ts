@@ -5,26 +5,31 @@ interface Point {
   y: number;
 }
 
-/** The visible window of a drawing. Its corner `x`, `y` is a fraction of the drawing's width and height. */
+interface Extent {
+  width: number;
+  height: number;
+}
+
+/** `x` and `y` are how far the zoomed drawing is scrolled, in screen points. */
 export interface Viewport extends Point {
   zoom: number;
 }
 
 export const FULL_VIEWPORT: Viewport = { zoom: 1, x: 0, y: 0 };
 
-function clampViewport({ zoom, x, y }: Viewport): Viewport {
-  const clampCorner = (value: number): number => Math.min(Math.max(value, 0), 1 - 1 / zoom);
-  return { zoom, x: clampCorner(x), y: clampCorner(y) };
+/** Keeps the drawing still under `focus`, a point of the window. */
+export function zoomViewport({ zoom, x, y }: Viewport, factor: number, focus: Point): Viewport {
+  const newZoom = Math.min(Math.max(zoom * factor, 1), MAX_ZOOM);
+  const ratio = newZoom / zoom;
+  return { zoom: newZoom, x: (x + focus.x) * ratio - focus.x, y: (y + focus.y) * ratio - focus.y };
 }
 
-/** Keeps the drawing still under `focus`, which is a fraction of the window. */
-export function zoomViewport(viewport: Viewport, factor: number, focus: Point = { x: 0.5, y: 0.5 }): Viewport {
-  const zoom = Math.min(Math.max(viewport.zoom * factor, 1), MAX_ZOOM);
-  const shrinkage = 1 / viewport.zoom - 1 / zoom;
-  return clampViewport({ zoom, x: viewport.x + focus.x * shrinkage, y: viewport.y + focus.y * shrinkage });
+/** `overflow` is by how much the zoomed drawing exceeds its window. */
+export function clampViewport({ zoom, x, y }: Viewport, overflow: Extent): Viewport {
+  return { zoom, x: Math.max(0, Math.min(x, overflow.width)), y: Math.max(0, Math.min(y, overflow.height)) };
 }
 
-/** `movement` is the finger's, as a fraction of the window. */
-export function panViewport({ zoom, x, y }: Viewport, movement: Point): Viewport {
-  return clampViewport({ zoom, x: x - movement.x / zoom, y: y - movement.y / zoom });
+export function panViewport(viewport: Viewport, movement: Point, overflow: Extent): Viewport {
+  const { zoom, x, y } = clampViewport(viewport, overflow);
+  return { zoom, x: x - movement.x, y: y - movement.y };
 }

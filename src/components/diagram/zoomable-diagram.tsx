@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Rect } from 'react-native-svg';
 
 import { SPACING } from '@/constants/theme';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { useTheme } from '@/hooks/use-theme';
 import { buildLayoutDrawing, describeLayout } from '@/lib/drawing/layout-drawing';
 import { formatSize } from '@/lib/length/format-length';
@@ -16,7 +17,7 @@ import { Flexible, Row } from '../ui/layout';
 import { Caption, Text } from '../ui/text';
 import { LabelLayer, RegionLayer } from './drawing-layers';
 import { DIAGRAM_FONT_SIZE } from './layout-diagram';
-import { FULL_VIEWPORT, panViewport, zoomViewport } from './viewport';
+import { clampViewport, FULL_VIEWPORT, panViewport, zoomViewport } from './viewport';
 
 const BUTTON_ZOOM_FACTOR = 2;
 
@@ -42,19 +43,19 @@ export function ZoomableDiagram({ view, scale }: { view: LayoutView; scale: numb
 
   // A gesture only moves the view box. Labels are laid out again at whole zoom levels, where more of them fit.
   const detailLevel = Math.floor(zoom);
-  const overview = useMemo(() => buildLayoutDrawing(view, { scale, fontSize: DIAGRAM_FONT_SIZE }), [view, scale]);
   const drawing = useMemo(
-    () =>
-      detailLevel === 1
-        ? overview
-        : buildLayoutDrawing(view, { scale: scale * detailLevel, fontSize: DIAGRAM_FONT_SIZE }),
-    [overview, view, scale, detailLevel],
+    () => buildLayoutDrawing(view, { scale: scale * detailLevel, fontSize: DIAGRAM_FONT_SIZE }),
+    [view, scale, detailLevel],
   );
-  const { width, height } = overview;
-  const pointSize = drawing.width / zoom / width;
-  const left = viewport.x * drawing.width;
-  // A bar keeps its height when zoomed, so the vertical range comes from the drawing and not from the zoom.
-  const top = zoom === 1 ? 0 : (viewport.y / (1 - 1 / zoom)) * (drawing.height - height * pointSize);
+  const magnification = zoom / detailLevel;
+  // A small piece grows with the zoom until it fills the window.
+  const width = useCardWidth();
+  const height = Math.min(drawing.height * magnification, width);
+  const overflow = { width: drawing.width * magnification - width, height: drawing.height * magnification - height };
+  const { x: left, y: top } = clampViewport(viewport, overflow);
+  const viewBox = [left, top, width, height].map((value) => value / magnification).join(' ');
+  const applyZoom = (factor: number): void =>
+    setViewport(zoomViewport(clampViewport(viewport, overflow), factor, { x: 0, y: 0 }));
 
   function selectRegionAt(x: number, y: number): void {
     const pieces = drawing.regions.filter(({ type }) => type !== 'kerf' && type !== 'trim');
@@ -66,7 +67,7 @@ export function ZoomableDiagram({ view, scale }: { view: LayoutView; scale: numb
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
-      setViewport((current) => zoomViewport(current, scaleChange, { x: focalX / width, y: focalY / height })),
+      setViewport((current) => zoomViewport(current, scaleChange, { x: focalX, y: focalY })),
     );
   // Unzoomed, a drag belongs to the list that holds the drawing.
   const pan = Gesture.Pan()
@@ -74,18 +75,18 @@ export function ZoomableDiagram({ view, scale }: { view: LayoutView; scale: numb
     .enabled(zoom > 1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) =>
-      setViewport((current) => panViewport(current, { x: changeX / width, y: changeY / height })),
+      setViewport((current) => panViewport(current, { x: changeX, y: changeY }, overflow)),
     );
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SPACING.md)
-    .onStart(({ x, y }) => selectRegionAt(left + x * pointSize, top + y * pointSize));
+    .onStart(({ x, y }) => selectRegionAt((left + x) / magnification, (top + y) / magnification));
 
   return (
     <View>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)} touchAction="pan-y">
         <View accessible role="img" aria-label={describeLayout(view)} collapsable={false} style={{ width, height }}>
-          <Svg width={width} height={height} viewBox={`${left} ${top} ${width * pointSize} ${height * pointSize}`}>
+          <Svg width={width} height={height} viewBox={viewBox}>
             <RegionLayer drawing={drawing} />
             <LabelLayer drawing={drawing} />
             {selectedRegion && (
@@ -105,17 +106,9 @@ export function ZoomableDiagram({ view, scale }: { view: LayoutView; scale: numb
           )}
         </Flexible>
         {zoom > 1 && (
-          <IconButton
-            label="Zoom out"
-            icon="contract-outline"
-            onPress={() => setViewport(zoomViewport(viewport, 1 / BUTTON_ZOOM_FACTOR))}
-          />
+          <IconButton label="Zoom out" icon="contract-outline" onPress={() => applyZoom(1 / BUTTON_ZOOM_FACTOR)} />
         )}
-        <IconButton
-          label="Zoom in"
-          icon="expand-outline"
-          onPress={() => setViewport(zoomViewport(viewport, BUTTON_ZOOM_FACTOR))}
-        />
+        <IconButton label="Zoom in" icon="expand-outline" onPress={() => applyZoom(BUTTON_ZOOM_FACTOR)} />
       </Row>
     </View>
   );

@@ -43,7 +43,6 @@ export function StepCard({ view, order }: { view: LayoutView; order: number }): 
           <Caption>Pick up{source && `, from ${source}`}</Caption>
           <Text variant="strong">{pickUp}</Text>
         </Column>
-        <LayoutDiagram view={view} renderOverlay={(drawing) => <CutMarker drawing={drawing} step={step} />} />
         <Column gap="none" accessible aria-live="polite">
           <Text variant="figure" color="brand" isCentered>
             {action}
@@ -53,6 +52,7 @@ export function StepCard({ view, order }: { view: LayoutView; order: number }): 
             {reference}, blade on the waste side
           </Text>
         </Column>
+        <LayoutDiagram view={view} renderOverlay={(drawing) => <CutMarker drawing={drawing} step={step} />} />
       </Card>
       <Card>
         <Caption>This cut gives</Caption>

@@ -15,8 +15,17 @@ interface TextProps extends NativeTextProps {
 /** The system's text size enlarges each variant until it reaches this size; headings are large already. */
 const MAX_SCALED_FONT_SIZE = 36;
 const MAX_FONT_SCALE = 2;
+/** A line must not break here: 34 1/2″ would read as 34. */
+const SPACE_IN_LENGTH = /(\d) (?=\d+\/\d|mm\b)/g;
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  children,
+  ...props
+}: TextProps): ReactElement {
   const colorStyles = useColorStyles();
   const maxScale = Math.max(1, Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize));
   return (
@@ -24,7 +33,9 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
       maxFontSizeMultiplier={maxScale}
       {...props}
       style={[styles.base, styles[variant], colorStyles[color], isCentered && styles.centered, style]}
-    />
+    >
+      {typeof children === 'string' ? children.replace(SPACE_IN_LENGTH, '$1\u00a0') : children}
+    </NativeText>
   );
 }
 

@@ -30,7 +30,7 @@ export function describeTradeOff(strategy: Strategy, plan: Plan, fewerNewPlan: P
   if (strategy !== plan.strategy) return `Same layout as ${getStrategyLabel(plan.strategy, kind)}`;
   if (plan.snapshot.stock.length === 0) return 'Nothing could be placed';
   if (plan.id === fewerNewPlan.id) {
-    if (plan.newStockCount === 0) return `No new ${STOCK_NOUNS[kind]}s needed`;
+    if (plan.newStockCount === 0) return `Opens no new ${STOCK_NOUNS[kind]}s`;
     return `Fewest ${STOCK_NOUNS[kind]}s ${plan.isNewStockCountOptimal ? 'possible' : 'found'}`;
   }
   const differences = [

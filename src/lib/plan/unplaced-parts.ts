@@ -41,6 +41,6 @@ export function describeUnplacedGroup(
   if (reason === 'no_stock') return `No ${material.name} is recorded in your inventory.`;
   if (closestStock === null) return `All of your ${material.name} is reserved or used up.`;
   if (reason === 'not_enough_stock') return `The stock ran out after ${part.quantity - count} of ${part.quantity}.`;
-  const shortfall = describeShortfall(closestStock, material);
-  return reason === 'grain_conflict' ? `${shortfall} It fits if grain is unlocked.` : shortfall;
+  if (reason === 'too_large') return describeShortfall(closestStock, material);
+  return `${formatSize(closestStock.stock, material.unit)} holds it only when turned, so it fits if grain is unlocked.`;
 }

@@ -42,7 +42,8 @@ export interface PlanDetail {
 
 function buildUnplacedAdvice(plan: Plan, unplaced: UnplacedPart[], input: PlanningInput | null): UnplacedAdvice[] {
   return groupUnplacedParts(plan, unplaced).map((group) => {
-    const closestStock = input && findClosestStock(group.part, input.job);
+    const part = group.reason === 'grain_conflict' ? { ...group.part, grainLocked: false } : group.part;
+    const closestStock = input && findClosestStock(part, input.job);
     return {
       ...group,
       explanation: input && describeUnplacedGroup(group, closestStock, input.material),
