@@ -1,3 +1,5 @@
+import { getShortestSide } from '@/model/geometry';
+
 import { type Bin, canRotateIn, type Item, type Problem } from './problem/problem';
 import { type Axis, type CutNode, getCrossAxis, getExtent, type Pattern } from './solution/cut-tree';
 import { findFirstIndex } from './task/binary-search';
@@ -19,7 +21,9 @@ class FirstFitPiece {
   readonly strips: OpenStrip[];
   /** The strips that still have room for the thinnest item. */
   freeStrips: OpenStrip[];
+  /** The largest area and the largest shorter side of any free strip, which rule out most items without a scan. */
   maxFreeArea: number;
+  maxFreeSide: number;
 
   constructor(
     private readonly bin: Bin,
@@ -29,6 +33,7 @@ class FirstFitPiece {
     this.strips = [{ length: bin.length, width: bin.width, axis: firstAxis, nodes: [], parent: null }];
     this.freeStrips = this.strips.slice();
     this.maxFreeArea = bin.area;
+    this.maxFreeSide = getShortestSide(bin);
   }
 
   placeItem(item: Item): boolean {
@@ -56,6 +61,7 @@ class FirstFitPiece {
     this.freeStrips.push(strip);
     this.freeStrips = this.freeStrips.filter((other) => getExtent(other, other.axis) >= this.minSide);
     this.maxFreeArea = this.freeStrips.reduce((max, other) => Math.max(max, other.length * other.width), 0);
+    this.maxFreeSide = this.freeStrips.reduce((max, other) => Math.max(max, getShortestSide(other)), 0);
   }
 }
 
@@ -75,10 +81,12 @@ function* buildTree(strips: OpenStrip[], meter: WorkMeter): Task<CutNode> {
 export function* packFirstFit({ items, bins }: Problem, firstAxis: Axis, meter: WorkMeter): Task<Pattern[]> {
   const demands: number[] = [];
   const pendingIndexes: number[] = [];
+  const shortestSides: number[] = [];
   let minSide = Infinity;
   for (const { length, width, quantity } of items) {
     if (quantity > 0) pendingIndexes.push(demands.length);
     demands.push(quantity);
+    shortestSides.push(Math.min(length, width));
     minSide = Math.min(minSide, length, width);
     if (meter.spend(4)) yield;
   }
@@ -87,6 +95,11 @@ export function* packFirstFit({ items, bins }: Problem, firstAxis: Axis, meter: 
     const isSmallEnough = (itemIndex: number): boolean => items[itemIndex].area <= piece.maxFreeArea;
     let position = findFirstIndex(pendingIndexes, isSmallEnough);
     while (position < pendingIndexes.length) {
+      const { maxFreeSide } = piece;
+      const start = position;
+      while (position < pendingIndexes.length - 1 && shortestSides[pendingIndexes[position]] > maxFreeSide) position++;
+      if (meter.spend((position - start) / 2)) yield;
+
       const itemIndex = pendingIndexes[position];
       const isPlaced = piece.placeItem(items[itemIndex]);
       if (isPlaced && --demands[itemIndex] === 0) pendingIndexes.splice(position, 1);

@@ -22,6 +22,8 @@ export interface Objective {
 
 /** Copying the best packing takes time in proportion to its pieces, so a large one is copied less often. */
 const PIECES_PER_SNAPSHOT_DELAY = 16;
+/** The cost of a piece with more items cannot be computed within one slice. */
+const MAX_PIECE_ITEM_COUNT = 2000;
 const MIN_IMPROVEMENT = 1e-9;
 
 /** The work units of one `getCost` on `root`. */
@@ -53,7 +55,7 @@ export function* anneal(
   deadline: number,
   { meter, random }: SearchContext,
 ): Task<Pattern[]> {
-  if (meter.progress >= deadline) return patterns;
+  if (meter.progress >= deadline || patterns.some(({ root }) => root.itemCount > MAX_PIECE_ITEM_COUNT)) return patterns;
   const { getCost, startTemperature, endTemperature, mayUnplace } = objective;
   const packing = yield* createPacking(problem, patterns, limits, meter);
   for (const piece of packing.pieces) {

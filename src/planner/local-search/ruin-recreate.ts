@@ -21,9 +21,11 @@ export interface MoveSettings {
 const SAME_PIECE_PROBABILITY = 0.4;
 /** How often a move starts by clearing room for one unplaced item. */
 const FORCE_PROBABILITY = 0.7;
+/** Below 1, or a smaller item could never keep the place of a larger one. */
+const EJECTION_PROBABILITY = 0.98;
 const MAX_SAMPLED_ITEM_COUNT = 30;
-/** A move cannot yield, so it is abandoned at about 3 ms on an interpreter. */
-const MAX_MOVE_WORK = 30_000;
+/** A move cannot yield, so it is abandoned at about 2 ms on an interpreter. */
+const MAX_MOVE_WORK = 20_000;
 
 /** The move of every local search: remove a few random subtrees, then insert them and some unplaced items again. */
 export class RuinRecreateMove {
@@ -160,7 +162,7 @@ export class RuinRecreateMove {
     if (inserter.insertInUntouched(leaf) || inserter.insertInUnopened(leaf)) return true;
     // Each ejected subtree is smaller than the item that replaces it, so the chain ends.
     const ejected: CutNode[] = [];
-    if (inserter.insertByEjection(leaf, ejected)) {
+    if (this.random.nextFloat() < EJECTION_PROBABILITY && inserter.insertByEjection(leaf, ejected)) {
       this.queue.addNodes(ejected);
       return true;
     }

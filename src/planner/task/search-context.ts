@@ -38,6 +38,6 @@ export function createSearchContext(job: PlanningJob, { effort = 1, timeLimitMs 
   if (pieceCount > MAX_JOB_PIECE_COUNT) {
     throw new RangeError(`job.parts holds ${pieceCount} pieces; the maximum is ${MAX_JOB_PIECE_COUNT}`);
   }
-  const workLimit = timeLimitMs === undefined ? effort * getDefaultWorkLimit(job, pieceCount) : Infinity;
+  const workLimit = timeLimitMs === undefined ? Math.max(1, effort * getDefaultWorkLimit(job, pieceCount)) : Infinity;
   return { meter: new WorkMeter(workLimit, timeLimitMs), random: new Random(SEED) };
 }
