@@ -35,6 +35,10 @@ test('a large part shows its label and size', async () => {
   expect(listPartTexts(await planLayout(['Side', 720, 560, 1]))).toEqual(['Side', '720 × 560']);
 });
 
+test('a narrow part wraps its label and size', async () => {
+  expect(listPartTexts(await planLayout(['End rail', 310, 390, 1]))).toEqual(['End', 'rail', '310', '× 390']);
+});
+
 test('a part too small for its label shows its number', async () => {
   expect(listPartTexts(await planLayout(['Corner block', 130, 130, 1]))).toEqual(['#1']);
 });

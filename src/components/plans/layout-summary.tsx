@@ -23,13 +23,13 @@ function Legend({ view }: { view: LayoutView }): ReactElement {
           <Text variant="label" style={styles.partNumber}>
             #{partNumber}
           </Text>
-          <Flexible>
+          <Row wraps style={styles.legendText}>
             <Caption color="text">
               {part.label}
               {others.length > 0 && ` (${1 + others.length})`}
             </Caption>
-          </Flexible>
-          <Caption>{formatCompactSize(part, view.material.unit)}</Caption>
+            <Caption>{formatCompactSize(part, view.material.unit)}</Caption>
+          </Row>
         </Row>
       ))}
     </Column>
@@ -91,5 +91,6 @@ export function StepRow({ instruction }: { instruction: StepInstruction }): Reac
 const styles = StyleSheet.create({
   summary: { paddingVertical: SPACING.lg },
   partNumber: { minWidth: 26, flexShrink: 0 },
+  legendText: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
   toggle: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -54,7 +54,7 @@ export function ToastHost(): ReactElement {
 const useStyles = createThemedStyles(({ isDark, card, inset, border }) => ({
   toast: {
     width: '92%',
-    maxWidth: COLUMN_MAX_WIDTH,
+    maxWidth: COLUMN_MAX_WIDTH - 2 * SPACING.lg,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,

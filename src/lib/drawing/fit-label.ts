@@ -18,6 +18,12 @@ export interface TextLine {
   isVertical: boolean;
 }
 
+/** Bold name lines above regular size lines. */
+interface LabelOption {
+  nameLines: string[];
+  sizeLines?: string[];
+}
+
 const LINE_HEIGHT = 1.15;
 /** From the middle of a line down to its baseline, in ems. */
 export const BASELINE_OFFSET = 0.35;
@@ -32,7 +38,13 @@ function estimateTextWidth(text: string): number {
   return 0.61 * text.length - 0.26 * narrowCount + 0.1 * capitalCount + 0.4 * wideCount;
 }
 
-function layOutLines(lines: string[], box: Box, fontSize: number, isVertical: boolean): TextLine[] | null {
+function layOutLines(
+  { nameLines, sizeLines = [] }: LabelOption,
+  box: Box,
+  fontSize: number,
+  isVertical: boolean,
+): TextLine[] | null {
+  const lines = [...nameLines, ...sizeLines];
   const [along, across] = isVertical ? [box.height, box.width] : [box.width, box.height];
   if (lines.length * LINE_HEIGHT * fontSize > across) return null;
   if (lines.some((text) => (estimateTextWidth(text) + 2 * SIDE_PADDING) * fontSize > along)) return null;
@@ -40,15 +52,15 @@ function layOutLines(lines: string[], box: Box, fontSize: number, isVertical: bo
     const offset = ((index - (lines.length - 1) / 2) * LINE_HEIGHT + BASELINE_OFFSET) * fontSize;
     const x = box.x + box.width / 2 + (isVertical ? offset : 0);
     const y = box.y + box.height / 2 + (isVertical ? 0 : offset);
-    return { text, x, y, fontSize, isBold: index === 0, isVertical };
+    return { text, x, y, fontSize, isBold: index < nameLines.length, isVertical };
   });
 }
 
 /** Lays out the first of `options` that fits `box`, trying all horizontally before any vertically. */
-export function fitFirstOption(options: string[][], box: Box, fontSize: number): TextLine[] | null {
+export function fitFirstOption(options: LabelOption[], box: Box, fontSize: number): TextLine[] | null {
   for (const isVertical of [false, true]) {
-    for (const lines of options) {
-      const fitted = layOutLines(lines, box, fontSize, isVertical);
+    for (const option of options) {
+      const fitted = layOutLines(option, box, fontSize, isVertical);
       if (fitted) return fitted;
     }
   }

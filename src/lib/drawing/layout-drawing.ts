@@ -59,15 +59,28 @@ function fitRegionLabel(region: Region, box: Box, view: LayoutView, fontSize: nu
 
   const name = placedPart?.part.label ?? 'Leftover';
   const size = formatCompactSize(placedPart?.part ?? toSize(rectangle, view.material.kind), view.material.unit);
-  const fullOptions = [[name, size], [...wrapInTwo(name), size], [`${name} · ${size}`]];
+  const wrappedSize = size.split(/ (?=×)/);
+  const fullOptions = [
+    { nameLines: [name], sizeLines: [size] },
+    { nameLines: wrapInTwo(name), sizeLines: [size] },
+    { nameLines: [`${name} · ${size}`] },
+    { nameLines: [name], sizeLines: wrappedSize },
+    { nameLines: wrapInTwo(name), sizeLines: wrappedSize },
+  ];
   const fullLabel = fitFirstOption(fullOptions, box, fontSize);
-  if (fullLabel || !placedPart) return fullLabel ?? fitFirstOption([[size]], box, fontSize) ?? [];
+  if (fullLabel || !placedPart) return fullLabel ?? fitFirstOption([{ nameLines: [size] }], box, fontSize) ?? [];
 
   const number = `#${placedPart.partNumber}`;
   const shortName = truncateToBox(`${number} ${name}`, box, fontSize);
+  const shortOptions = [
+    { nameLines: [shortName], sizeLines: [size] },
+    { nameLines: [shortName], sizeLines: wrappedSize },
+    { nameLines: [number], sizeLines: [size] },
+    { nameLines: [shortName] },
+  ];
   return (
-    fitFirstOption([[shortName, size], [number, size], [shortName]], box, fontSize) ??
-    fitFirstOption([[number]], box, fontSize * NUMBER_FONT_RATIO) ??
+    fitFirstOption(shortOptions, box, fontSize) ??
+    fitFirstOption([{ nameLines: [number] }], box, fontSize * NUMBER_FONT_RATIO) ??
     []
   );
 }
