@@ -27,9 +27,11 @@ export interface SuggestedPiece {
   reservedForName: string | null;
 }
 
+type PieceFit = SuggestedPiece & { needsNoCut: boolean };
+
 export interface PieceSuggestions {
   /** The smallest few of `fitCount` pieces. */
-  fits: (SuggestedPiece & { needsNoCut: boolean })[];
+  fits: PieceFit[];
   fitCount: number;
   nearMiss: NearMiss<SuggestedPiece> | null;
 }
@@ -92,6 +94,16 @@ function getSuggestionRank({ fits }: PieceSuggestions): number {
   return fits[0].needsNoCut ? 0 : 1;
 }
 
+/** An offcut that one part would use whole is named last for the other parts. */
+function demoteExactFits(suggestions: PieceSuggestions[]): PieceSuggestions[] {
+  const exactFitIds = new Set(suggestions.flatMap(({ fits: [best] }) => (best?.needsNoCut ? best.stock.id : [])));
+  const isTaken = (fit: PieceFit): boolean => !fit.needsNoCut && exactFitIds.has(fit.stock.id);
+  return suggestions.map((suggestion) => ({
+    ...suggestion,
+    fits: [...suggestion.fits.filter((fit) => !isTaken(fit)), ...suggestion.fits.filter(isTaken)],
+  }));
+}
+
 /** The project's parts that fit, or nearly fit, an offcut. Those that need no cut come first. */
 export function listOffcutSuggestions(context: WorkflowContext, projectId: string): Promise<PartSuggestions[]> {
   return runQuery(context, async (reader) => {
@@ -102,7 +114,7 @@ export function listOffcutSuggestions(context: WorkflowContext, projectId: strin
     const parts = await listProjectParts(reader, projectId);
     const pieces = await reader.stock.list({ ...IN_RACK_FILTER, materialId, origin: 'offcut', needsCheck: false });
     const suggestions = await suggestPieces(reader, { parts, pieces, material, projectId, fitLimit: FITS_PER_PART });
-    return suggestions
+    return demoteExactFits(suggestions)
       .map((suggestion, index) => ({ ...suggestion, part: parts[index] }))
       .filter(({ fitCount, nearMiss }) => fitCount > 0 || nearMiss !== null)
       .sort((first, second) => getSuggestionRank(first) - getSuggestionRank(second));

@@ -17,7 +17,7 @@ import {
   cloneWorkshop,
   countNewStockByStatus,
   createTwoSheetJob,
-  exportBackup,
+  exportParsedBackup,
   exportBackupText,
   readAllData,
   storePickedFile,
@@ -45,7 +45,7 @@ async function forkRemote(): Promise<void> {
 }
 
 async function mergeInto(target: TestWorkshop): Promise<void> {
-  await mergeBackup(target, { backup: await exportBackup(target === local ? remote : local) });
+  await mergeBackup(target, { backup: await exportParsedBackup(target === local ? remote : local) });
 }
 
 test('the newer version of a record wins on both devices', async () => {

@@ -7,7 +7,7 @@ import { isBackupDue, loadStoredDataSummary } from '@/workflows/stored-data';
 import { createMaterial, createStock } from '../../dev/workshop-builder';
 import {
   createTwoSheetJob,
-  exportBackup,
+  exportParsedBackup,
   parseValidBackup,
   readAllData,
   type TestWorkshop,
@@ -19,7 +19,7 @@ let backup: Backup;
 
 beforeEach(async () => {
   ({ workshop, materialId } = await createTwoSheetJob());
-  backup = await exportBackup((await createTwoSheetJob()).workshop);
+  backup = await exportParsedBackup((await createTwoSheetJob()).workshop);
 });
 
 test('after Replace the data equals the file plus one import event', async () => {

@@ -23,7 +23,7 @@ import {
 import { openSqliteConnection } from '../support/sqlite-connection';
 import {
   createTwoSheetJob,
-  exportBackup,
+  exportParsedBackup,
   provideConnection,
   readAllData,
   type TestJob,
@@ -64,7 +64,7 @@ function createImportScenario(command: typeof mergeBackup): Scenario {
   return async ({ workshop }) => {
     const other = await createTwoSheetJob();
     await cutProject(other.workshop, other.projectId);
-    const backup = await exportBackup(other.workshop);
+    const backup = await exportParsedBackup(other.workshop);
     return () => command(workshop, { backup });
   };
 }

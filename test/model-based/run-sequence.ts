@@ -5,7 +5,7 @@ import { mergeBackup, replaceWithBackup } from '@/workflows/backup/import-backup
 import { eraseEverything } from '@/workflows/stored-data';
 
 import { createSampler, EmptyChoiceError, type Sampler } from '../support/sampler';
-import { exportBackup, openTestWorkshop, readAllData, type TestWorkshop } from '../support/test-workshop';
+import { exportParsedBackup, openTestWorkshop, readAllData, type TestWorkshop } from '../support/test-workshop';
 import {
   assertNoInventedMaterial,
   assertNothingUndone,
@@ -65,7 +65,7 @@ async function checkOperation(workshop: TestWorkshop, name: OperationName, sampl
 }
 
 async function checkMerge(target: TestWorkshop, source: TestWorkshop): Promise<void> {
-  const backup = await exportBackup(source);
+  const backup = await exportParsedBackup(source);
   const before = await readAllData(target);
   await mergeBackup(target, { backup });
   const after = await readAllData(target);
@@ -79,7 +79,7 @@ async function checkMerge(target: TestWorkshop, source: TestWorkshop): Promise<v
 
 async function checkReplace(target: TestWorkshop, source: TestWorkshop): Promise<void> {
   const expected = await readAllData(source);
-  await replaceWithBackup(target, { backup: await exportBackup(source) });
+  await replaceWithBackup(target, { backup: await exportParsedBackup(source) });
   const after = await readAllData(target);
   const addedEvents = after.audit.filter((event) => !expected.audit.some(({ id }) => id === event.id));
   assert.equal(addedEvents.map(({ action }) => action).join(), 'import', 'Replace adds one import event');

@@ -64,14 +64,14 @@ export async function parseValidBackup(text: string): Promise<Backup> {
   return reading.backup;
 }
 
-export async function exportBackup(workshop: TestWorkshop): Promise<Backup> {
+export async function exportParsedBackup(workshop: TestWorkshop): Promise<Backup> {
   return parseValidBackup(await exportBackupText(workshop));
 }
 
 /** A second device that holds the same records. */
 export async function cloneWorkshop(source: TestWorkshop): Promise<TestWorkshop> {
   const clone = await openTestWorkshop();
-  await replaceWithBackup(clone, { backup: await exportBackup(source) });
+  await replaceWithBackup(clone, { backup: await exportParsedBackup(source) });
   return clone;
 }
 

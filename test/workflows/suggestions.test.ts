@@ -74,6 +74,11 @@ describe('with the grained offcuts A1 (900 × 500) and B1 (600 × 400)', () => {
     return nearMiss && describeNearMiss(nearMiss, 'mm');
   }
 
+  test('an offcut that one part uses whole is named last for another', async () => {
+    const [, { fits }] = await suggestForParts(['Back', 600, 400, 1], ['Shelf', 500, 90, 1]);
+    expect(fits.map(({ stock }) => stock.code)).toEqual(['A1', 'B1']);
+  });
+
   test('a piece that needs no cut comes first', async () => {
     expect(await suggestForParts(['Shelf', 800, 300, 1], ['Back', 600, 400, 1])).toMatchObject([
       {

@@ -4,8 +4,7 @@ import { isSessionOpen, type Session } from '@/model/session';
 import type { StockItem } from '@/model/stock';
 import type { CollectionRows, WorkshopData } from '@/model/workshop-data';
 
-export const MUTABLE_COLLECTION_NAMES = ['materials', 'projects', 'parts', 'sessions', 'stock', 'remainders'] as const;
-export type MutableCollectionName = (typeof MUTABLE_COLLECTION_NAMES)[number];
+export type MutableCollectionName = 'materials' | 'projects' | 'parts' | 'sessions' | 'stock' | 'remainders';
 export type MutableData = Pick<WorkshopData, MutableCollectionName>;
 export type MergedRecords = { [Name in MutableCollectionName]: Map<string, CollectionRows[Name]> };
 

@@ -1,6 +1,7 @@
 import { getArea, type Size } from '@/model/geometry';
 
 import { canFit } from '../fit';
+import { findFirstIndex } from '../task/binary-search';
 import type { PartShape } from '../types';
 import { getTotalShortfall, measureShortfall, type Shortfall } from './shortfall';
 
@@ -23,13 +24,7 @@ export interface PartMatch<Piece> {
 
 /** `pieces` is sorted by area, so those too small for `part` are skipped without a look at each. */
 function listPiecesWithArea<Piece extends RackPiece>(part: Size, pieces: Piece[]): Piece[] {
-  let [low, high] = [0, pieces.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (getArea(pieces[middle]) < getArea(part)) low = middle + 1;
-    else high = middle;
-  }
-  return pieces.slice(low);
+  return pieces.slice(findFirstIndex(pieces, (piece) => getArea(piece) >= getArea(part)));
 }
 
 function findNearMiss<Piece extends RackPiece>(
