@@ -8,7 +8,7 @@ import type { Task } from '../task/work-meter';
 import type { PatternProgram } from './pattern-program';
 
 /** A pattern that the relaxation uses less than this is not rounded up. */
-const MIN_ROUNDED_FRACTION = 0.3;
+const MIN_ROUNDED_FRACTION = 0.15;
 const ROUNDING_NOISE = 0.3;
 const RESIDUAL_SHARE = 0.15;
 

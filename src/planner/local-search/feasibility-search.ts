@@ -15,9 +15,9 @@ export const TIGHT_PACKING_MOVES: MoveSettings = {
 };
 
 /** As a fraction of the mean item area. */
-const TEMPERATURE = 0.02;
+const TEMPERATURE = 0.04;
 /** What one update adds to the weight of an unplaced item, as a fraction of its area. */
-const WEIGHT_GROWTH = 0.02;
+const WEIGHT_GROWTH = 0.01;
 const MOVES_PER_WEIGHT_UPDATE = 20;
 const MAX_WEIGHT_INFLATION = 1.05;
 

@@ -3,7 +3,7 @@ import type { CutNode } from '../solution/cut-tree';
 import type { Random } from '../task/random';
 
 /** A strip that moves in one piece keeps the good fit that the search already found for it. */
-const KEEP_GROUP_PROBABILITY = 0.45;
+const KEEP_GROUP_PROBABILITY = 0.3;
 
 /** The nodes that a move has yet to insert, heaviest first with some noise. */
 export class NodeQueue {

@@ -1,19 +1,19 @@
 import type { BinShape } from '../problem/problem';
-import { type Axis, type CutNode, joinNodes } from '../solution/cut-tree';
+import { type Axis, type CutNode, getExtent, joinNodes } from '../solution/cut-tree';
 import type { Random } from '../task/random';
 
 /** Breaks ties in favour of the smaller slot. */
 const SLOT_AREA_WEIGHT = 0.003;
-const SLOT_NOISE = 0.3;
+const SLOT_NOISE = 0.5;
 /** How often a node that overhangs its neighbour widens the strip, where it could also span the next neighbours. */
 const WIDEN_PROBABILITY = 0.8;
-const FIRST_SLOT = 0;
 
 /**
  * Finds the best slot for a node in one or more cut trees. A slot lies beside a child of a group and extends over
  * the smaller children after it and over all the space that the group's ancestors can give up.
  *
  * The scan works in the frame of the current group: `along` is the extent on its axis and `across` the other.
+ * A slot measures `span` along and `height` across, and `room` is the largest size to which the group can grow.
  */
 export class SlotFinder {
   /** Whether the best slot takes the node rotated. */
@@ -51,10 +51,10 @@ export class SlotFinder {
     const previousScore = this.bestScore;
     this.canRotate = canRotate;
     this.work += 3;
-    if (bin.length - root.length >= minSide)
-      this.scanBesideRoot('x', root.width, bin.width, bin.length - root.length, width, length);
-    if (bin.width - root.width >= minSide)
-      this.scanBesideRoot('y', root.length, bin.length, bin.width - root.width, length, width);
+    const freeLength = bin.length - root.length;
+    const freeWidth = bin.width - root.width;
+    if (freeLength >= minSide) this.scanBesideRoot('x', root.width, bin.width, freeLength, width, length);
+    if (freeWidth >= minSide) this.scanBesideRoot('y', root.length, bin.length, freeWidth, length, width);
     if (root.axis === 'x') this.scanGroup(root, bin.length, bin.width, length, width, 0);
     else if (root.axis === 'y') this.scanGroup(root, bin.width, bin.length, width, length, 0);
     return this.bestScore < previousScore;
@@ -111,7 +111,8 @@ export class SlotFinder {
       const childAlong = isRow ? child.length : child.width;
       const height = roomAcross - (isRow ? child.width : child.length);
       span += childAlong;
-      if (height >= minSide && index >= FIRST_SLOT) {
+      // The space beside the first child is the slot beside the whole group, which the caller rates.
+      if (height >= minSide && index > 0) {
         if (across <= height && along <= span && this.rateChildSlot(group, index, along, across, height)) {
           this.isRotated = false;
           this.pathLength = depth + 1;
@@ -137,7 +138,7 @@ export class SlotFinder {
     const child = children[index];
     const childAlong = isRow ? child.length : child.width;
     const childAcross = isRow ? child.width : child.length;
-    const previous = children[index > 0 ? index - 1 : 1];
+    const previous = children[index - 1];
     const next = index + 1 < children.length ? children[index + 1] : previous;
     // Children of equal extent share one gap, which the node would divide.
     const dividesGap = isRow
@@ -190,8 +191,7 @@ export class SlotFinder {
     let requiredSpan = isRow ? node.length : node.width;
     if (span < requiredSpan && this.random.nextFloat() < WIDEN_PROBABILITY) requiredSpan -= slack;
     let end = index + 1;
-    for (; span < requiredSpan && end < children.length; end++)
-      span += isRow ? children[end].length : children[end].width;
+    while (span < requiredSpan && end < children.length) span += getExtent(children[end++], axis);
     const neighbour = end > index + 1 ? joinNodes(axis, children.splice(index, end - index, child)) : child;
     children[index] = joinNodes(isRow ? 'y' : 'x', [neighbour, node]);
     return joinNodes(axis, children);

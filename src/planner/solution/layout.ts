@@ -50,11 +50,11 @@ function getFirstItem(node: CutNode): number {
  */
 function* listStrips({ piece, node, axis }: PendingPiece, sideKerf: number, meter: WorkMeter): Task<CutNode[]> {
   const crossAxis = getCrossAxis(axis);
-  const compareSawingOrder = (first: CutNode, second: CutNode): number =>
+  const compareChildren = (first: CutNode, second: CutNode): number =>
     getExtent(second, crossAxis) - getExtent(first, crossAxis) ||
     getExtent(second, axis) - getExtent(first, axis) ||
     getFirstItem(first) - getFirstItem(second);
-  const children = yield* sortInSlices(node.children, compareSawingOrder, meter);
+  const children = yield* sortInSlices(node.children, compareChildren, meter);
 
   const strips: CutNode[] = [];
   for (let start = 0, end = 1; start < children.length; start = end++) {
@@ -65,7 +65,7 @@ function* listStrips({ piece, node, axis }: PendingPiece, sideKerf: number, mete
     strips.push(joinNodes(axis, children.slice(start, end)));
     if (meter.spend(8 * (end - start))) yield;
   }
-  return strips;
+  return yield* sortInSlices(strips, (first, second) => getExtent(second, axis) - getExtent(first, axis), meter);
 }
 
 /**

@@ -6,7 +6,7 @@ import { packExactly } from '../linear/pack-exactly';
 import { createFeasibilitySearch, type FeasibilitySearch } from '../local-search/feasibility-search';
 import { limitNewCount } from '../local-search/packing';
 import { getNewCountBound } from '../problem/lower-bound';
-import type { Problem } from '../problem/problem';
+import { countOffcutBins, type Problem } from '../problem/problem';
 import { countNewPieces, subtractPatterns } from '../problem/subproblem';
 import type { Pattern } from '../solution/cut-tree';
 import type { SearchContext } from '../task/search-context';
@@ -18,14 +18,15 @@ const NEW_COUNT_COSTS: ProgramCosts = {
   maxNewCount: Infinity,
 };
 
+// The share of the budget for one turn of each method.
 const DESCENT_SHARE = 0.15;
 const EXACT_SHARE = 0.5;
 const PRICING_SHARE = 0.25;
 const ROUNDING_SHARE = 0.3;
 /** Where the converged relaxation needs this much more than the target, the target is very unlikely to be feasible. */
-const HOPELESS_MARGIN = 0.1;
-const MAX_HOPELESS_ROUND_COUNT = 2;
-const CG_RATIO = 1;
+const INFEASIBILITY_MARGIN = 0.1;
+const MAX_INFEASIBLE_ROUND_COUNT = 2;
+const MAX_ITEM_TYPES_PER_SHEET = 2.5;
 
 /** Lowers the number of new pieces in patterns that hold every item of the problem. */
 export class NewCountSearch {
@@ -44,8 +45,9 @@ export class NewCountSearch {
     const { meter } = this.context;
     this.lowerBound = yield* getNewCountBound(problem, meter);
     yield* this.descend(meter.splitDeadline(deadline, DESCENT_SHARE));
-    if (problem.job.kind === 'linear' && this.canImprove(deadline))
+    if (problem.job.kind === 'linear' && this.canImprove(deadline)) {
       yield* this.fillBarsExactly(meter.splitDeadline(deadline, EXACT_SHARE));
+    }
     if (this.canImprove(deadline) && this.isRelaxationUseful()) yield* this.alternateWithRelaxation(deadline);
     else yield* this.descend(deadline);
   }
@@ -68,7 +70,8 @@ export class NewCountSearch {
   private isRelaxationUseful(): boolean {
     const { job, items } = this.problem;
     return (
-      canSolveAsProgram(this.problem) && (job.kind === 'linear' || items.length <= CG_RATIO * this.patterns.length)
+      canSolveAsProgram(this.problem) &&
+      (job.kind === 'linear' || items.length <= MAX_ITEM_TYPES_PER_SHEET * this.patterns.length)
     );
   }
 
@@ -88,7 +91,7 @@ export class NewCountSearch {
   /** Repacks the bars of the longest new stock on one bar fewer. */
   private *fillBarsExactly(deadline: number): Task {
     const { problem, patterns, context } = this;
-    const binIndex = problem.bins.findIndex((bin) => bin.isNew);
+    const binIndex = countOffcutBins(problem);
     const kept = patterns.filter((pattern) => pattern.binIndex !== binIndex);
     const residual = yield* subtractPatterns(problem, kept, context.meter);
     const packed = yield* packExactly(residual, binIndex, patterns.length - kept.length - 1, deadline, context);
@@ -104,20 +107,19 @@ export class NewCountSearch {
     const getStepDeadline = (share: number): number => Math.min(deadline, meter.progress + share * span);
     yield* program.addPatterns(this.patterns, meter);
 
-    for (let hopelessRoundCount = 0; hopelessRoundCount < MAX_HOPELESS_ROUND_COUNT && this.canImprove(deadline);) {
+    let infeasibleRoundCount = 0;
+    while (infeasibleRoundCount < MAX_INFEASIBLE_ROUND_COUNT && this.canImprove(deadline)) {
       if (this.descent) yield* program.addPatterns(yield* this.descent.packing.listPatterns(meter), meter);
       const hasConverged = yield* generateColumns(program, 0, getStepDeadline(PRICING_SHARE), context);
       if (problem.job.kind === 'linear') {
-        this.lowerBound = Math.max(
-          this.lowerBound,
-          yield* proveLinearBound(program, getStepDeadline(PRICING_SHARE), meter),
-        );
+        const provedBound = yield* proveLinearBound(program, getStepDeadline(PRICING_SHARE), meter);
+        this.lowerBound = Math.max(this.lowerBound, provedBound);
       }
       const relaxedCount = Math.max(this.lowerBound, Math.ceil(program.getObjective() - 1e-3));
       for (let target = relaxedCount; target <= this.getTarget() && meter.progress < deadline; target++) {
         this.acceptPatterns(yield* roundProgram(program, target, getStepDeadline(ROUNDING_SHARE), context));
       }
-      if (hasConverged && program.getObjective() > this.getTarget() + HOPELESS_MARGIN) hopelessRoundCount++;
+      if (hasConverged && program.getObjective() > this.getTarget() + INFEASIBILITY_MARGIN) infeasibleRoundCount++;
       yield* this.descend(getStepDeadline(DESCENT_SHARE));
     }
   }

@@ -17,16 +17,16 @@ import { listPatterns } from '../solution/solution';
 import { SolutionPool } from '../solution/solution-pool';
 import type { SearchContext } from '../task/search-context';
 import type { Task } from '../task/work-meter';
+import { annealSolution, isRepetitive, type SolutionObjective } from './anneal-solution';
+import { NewCountSearch } from './new-count-search';
 import {
   createFewestCutsObjective,
   createLeastWasteObjective,
   createMostPlacedObjective,
   createOffcutUseObjective,
-  createTidyObjective,
   createReusableLeftoversObjective,
+  createTidyObjective,
 } from './objectives';
-import { annealSolution, isRepetitive, type SolutionObjective } from './anneal-solution';
-import { NewCountSearch } from './new-count-search';
 
 // Each share is of the budget that remains in its phase.
 const SHORTAGE_SHARE = 0.8;
@@ -54,10 +54,6 @@ export class StrategySearch {
     return this.pool.getBest('fewer_new').score;
   }
 
-  getBestPatterns(strategy: Strategy = 'fewer_new'): Pattern[] {
-    return listPatterns(this.pool.getBest(strategy));
-  }
-
   isNewCountOptimal(): boolean {
     return this.getBestScore().newCount <= this.newCountBound;
   }
@@ -81,8 +77,9 @@ export class StrategySearch {
     yield* pool.addPatterns(yield* packFirstFit(problem, 'x', meter));
     const { partCount } = this.getBestScore();
     if (partCount === 0) return;
-    if (partCount < sumQuantities(problem.items))
+    if (partCount < sumQuantities(problem.items)) {
       yield* this.maximizePlaced(meter.splitDeadline(deadline, SHORTAGE_SHARE));
+    }
 
     const patterns = this.getBestPatterns();
     const search = new NewCountSearch(yield* restrictToPlaced(problem, patterns, meter), patterns, context);
@@ -133,6 +130,11 @@ export class StrategySearch {
     yield* this.annealBest('offcut_first', createReusableLeftoversObjective(this.problem), deadline);
   }
 
+  private getBestPatterns(strategy: Strategy = 'fewer_new'): Pattern[] {
+    return listPatterns(this.pool.getBest(strategy));
+  }
+
+  /** First fit can report a shortage where there is none, so this first tries to place everything. */
   private *maximizePlaced(deadline: number): Task {
     const { problem, context, pool } = this;
     const { meter } = context;
