@@ -44,6 +44,7 @@ function* searchJob(job: PlanningJob, knownPlans: KnownLayout[][], context: Sear
     yield* run(meter.splitDeadline(SEARCH_DEADLINE, weight / remainingWeight));
     remainingWeight -= weight;
   }
+  yield* search.placeInLeftovers();
 
   return {
     candidates: {

@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import { STRATEGIES } from '@/model/enums';
 import { getArea } from '@/model/geometry';
 import * as validator from '@/planner/check/validate-plan';
+import { canFit } from '@/planner/fit';
 import { splitPiece } from '@/planner/split-piece';
-import type { PlanningJob, PlanningResult } from '@/planner/types';
+import type { PlanningJob, PlanningResult, UnplacedInstance } from '@/planner/types';
 
 import { getLowerBound, planByFirstFit } from '../../bench/planner/baselines';
 import { runTask } from '../../bench/planner/run-task';
@@ -126,6 +127,18 @@ describe('on random jobs', () => {
     assertOnResults((_, { candidates }) => {
       const cutCounts = STRATEGIES.map((strategy) => candidates[strategy].metrics.cutCount);
       expect(candidates.easier_cuts.metrics.cutCount).toBe(Math.min(...cutCounts));
+    });
+  });
+
+  test('no unplaced part fits a leftover', () => {
+    assertOnResults((job, { candidates }) => {
+      for (const { layouts, unplaced } of Object.values(candidates)) {
+        const fitsLeftover = ({ partIndex }: UnplacedInstance): boolean =>
+          layouts.some(({ stockIndex, leftovers }) =>
+            leftovers.some((leftover) => canFit(job.parts[partIndex], leftover, job.stock[stockIndex].hasGrain)),
+          );
+        expect(unplaced.filter(fitsLeftover)).toEqual([]);
+      }
     });
   });
 

@@ -1,7 +1,8 @@
 import { getCostWork } from '../local-search/anneal';
+import { pickLeaf } from '../local-search/pick-leaf';
 import { getRemovalWork, removeRandomNode } from '../local-search/remove-node';
 import { SlotFinder } from '../local-search/slot-finder';
-import { type Bin, canRotateIn, fitsRotated, fitsUnrotated, type Item } from '../problem/problem';
+import type { Bin } from '../problem/problem';
 import { type CutNode, listItems, type Pattern } from '../solution/cut-tree';
 import type { SearchContext } from '../task/search-context';
 import type { Task } from '../task/work-meter';
@@ -12,6 +13,7 @@ const STEPS_PER_START = 5;
 const MAX_REMOVAL_COUNT = 3;
 const SKIP_PROBABILITY = 0.1;
 const EMPTY_START_PROBABILITY = 0.1;
+const ORDER_NOISE = 0.1;
 const MIN_PROFIT = 1e-6;
 
 /**
@@ -55,7 +57,7 @@ export class LocalPricing {
     const { problem, itemValues } = this.program;
     const exponent = random.nextFloat();
     const keys = problem.items.map(
-      (item, index) => (itemValues[index] / item.area ** exponent) * (1 + 0.1 * random.nextFloat()),
+      (item, index) => (itemValues[index] / item.area ** exponent) * (1 + ORDER_NOISE * random.nextFloat()),
     );
     this.insertionOrder = [...keys.keys()]
       .filter((index) => itemValues[index] > MIN_PROFIT && problem.items[index].quantity > 0)
@@ -90,6 +92,7 @@ export class LocalPricing {
   private *fill(start: CutNode | null, bin: Bin): Task<CutNode | null> {
     const { itemCounts, insertionOrder, slotFinder } = this;
     const { items } = this.program.problem;
+    const { meter, random } = this.context;
     itemCounts.fill(0);
     if (start) for (const itemIndex of listItems(start)) itemCounts[itemIndex]++;
     let root = start;
@@ -98,9 +101,10 @@ export class LocalPricing {
       const itemIndex = insertionOrder[position];
       const item = items[itemIndex];
       while (item.area <= freeArea && itemCounts[itemIndex] < item.quantity) {
-        slotFinder.work = 6;
-        const extended = this.insertItem(root, bin, item);
-        if (this.context.meter.spend(slotFinder.work)) yield;
+        // The chance falls with each copy, or a long run of one item would never be completed.
+        if (random.nextFloat() * (1 + itemCounts[itemIndex]) < SKIP_PROBABILITY) break;
+        const extended: CutNode | null = root ? slotFinder.insertItem(root, bin, item) : pickLeaf(item, bin, random);
+        if (meter.spend(2 + slotFinder.work)) yield;
         if (!extended) break;
         root = extended;
         freeArea -= item.area;
@@ -108,23 +112,5 @@ export class LocalPricing {
       }
     }
     return root;
-  }
-
-  private insertItem(root: CutNode | null, bin: Bin, item: Item): CutNode | null {
-    const { slotFinder } = this;
-    const { random } = this.context;
-    if (!root) {
-      if (random.nextFloat() < SKIP_PROBABILITY) return null;
-      const leaves = [
-        ...(fitsUnrotated(item, bin) ? [item.leaf] : []),
-        ...(fitsRotated(item, bin) ? [item.rotatedLeaf] : []),
-      ];
-      return leaves.length > 0 ? random.pickElement(leaves) : null;
-    }
-    slotFinder.startSearch(item.leaf);
-    if (!slotFinder.scanTree(root, bin, canRotateIn(item, bin))) return null;
-    // The chance falls with each copy, or a long run of one item would never be completed.
-    if (random.nextFloat() * (1 + this.itemCounts[item.leaf.itemIndex]) < SKIP_PROBABILITY) return null;
-    return slotFinder.insertNode(root, bin, slotFinder.isRotated ? item.rotatedLeaf : item.leaf);
   }
 }

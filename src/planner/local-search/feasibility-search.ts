@@ -14,6 +14,9 @@ export const TIGHT_PACKING_MOVES: MoveSettings = {
   offcutFirstProbability: 0,
 };
 
+/** A removal from a bar frees one item where it frees a whole strip of a sheet. */
+const TIGHT_BAR_MOVES: MoveSettings = { ...TIGHT_PACKING_MOVES, maxRemovalCount: 14 };
+
 /** As a fraction of the mean item area. */
 const TEMPERATURE = 0.04;
 /** What one update adds to the weight of an unplaced item, as a fraction of its area. */
@@ -55,8 +58,9 @@ export class FeasibilitySearch {
     readonly packing: Packing,
     private readonly context: SearchContext,
   ) {
-    const { items } = packing.problem;
-    this.move = new RuinRecreateMove(packing, TIGHT_PACKING_MOVES, context.random);
+    const { job, items } = packing.problem;
+    const settings = job.kind === 'linear' ? TIGHT_BAR_MOVES : TIGHT_PACKING_MOVES;
+    this.move = new RuinRecreateMove(packing, settings, context.random);
     this.totalArea = sumItemAreas(items);
     this.temperature = (TEMPERATURE * this.totalArea) / sumQuantities(items);
   }

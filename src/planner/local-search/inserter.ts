@@ -1,9 +1,10 @@
-import { type Bin, countOffcutBins, fitsRotated, fitsUnrotated, type Item } from '../problem/problem';
+import { type Bin, countOffcutBins, fitsUnrotated, type Item } from '../problem/problem';
 import type { CutNode } from '../solution/cut-tree';
 import { findFirstIndex } from '../task/binary-search';
 import type { Random } from '../task/random';
 import { EjectionFinder } from './ejection-finder';
 import type { Packing, Piece } from './packing';
+import { pickLeaf } from './pick-leaf';
 import { SlotFinder } from './slot-finder';
 
 /** These limits keep the cost of a move independent of the size of the job. */
@@ -82,11 +83,11 @@ export class Inserter {
     this.work += 3;
     if (!packing.canOpen(binIndex)) return false;
     const bin = packing.problem.bins[binIndex];
-    const canStayUnrotated = fitsUnrotated(node, bin) && !this.breaksGrain(node, bin);
-    const canRotate = node.axis === null && fitsRotated(this.items[node.itemIndex], bin);
-    if (!canStayUnrotated && !canRotate) return false;
-    const isRotated = canRotate && (!canStayUnrotated || this.random.nextFloat() < 0.5);
-    packing.openPiece(binIndex, isRotated ? this.items[node.itemIndex].rotatedLeaf : node);
+    const isGroup = node.axis !== null;
+    if (isGroup && (!fitsUnrotated(node, bin) || this.breaksGrain(node, bin))) return false;
+    const root = isGroup ? node : pickLeaf(this.items[node.itemIndex], bin, this.random);
+    if (!root) return false;
+    packing.openPiece(binIndex, root);
     this.work += 10;
     return true;
   }

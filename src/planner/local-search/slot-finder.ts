@@ -1,4 +1,4 @@
-import type { BinShape } from '../problem/problem';
+import { type BinShape, canRotateIn, type Item } from '../problem/problem';
 import { type Axis, type CutNode, getExtent, joinNodes } from '../solution/cut-tree';
 import type { Random } from '../task/random';
 
@@ -36,6 +36,14 @@ export class SlotFinder {
     private readonly random: Random,
     private readonly gapPenalty: number,
   ) {}
+
+  /** A whole search in one tree, after which `work` holds its cost. Returns null where `item` has no slot. */
+  insertItem(root: CutNode, bin: BinShape, item: Item): CutNode | null {
+    this.work = 6;
+    this.startSearch(item.leaf);
+    if (!this.scanTree(root, bin, canRotateIn(item, bin))) return null;
+    return this.insertNode(root, bin, this.isRotated ? item.rotatedLeaf : item.leaf);
+  }
 
   startSearch({ length, width }: CutNode): void {
     this.bestScore = Infinity;

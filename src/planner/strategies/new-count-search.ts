@@ -20,12 +20,15 @@ const NEW_COUNT_COSTS: ProgramCosts = {
 
 // The share of the budget for one turn of each method.
 const DESCENT_SHARE = 0.15;
+const LONG_DESCENT_SHARE = 0.5;
 const EXACT_SHARE = 0.5;
 const PRICING_SHARE = 0.25;
 const ROUNDING_SHARE = 0.3;
 /** Where the converged relaxation needs this much more than the target, the target is very unlikely to be feasible. */
 const INFEASIBILITY_MARGIN = 0.1;
 const MAX_INFEASIBLE_ROUND_COUNT = 2;
+/** With more item types, the relaxation needs most of a default budget, so the descent gets a longer turn first. */
+const SLOW_RELAXATION_ITEM_COUNT = 120;
 const MAX_ITEM_TYPES_PER_SHEET = 2.5;
 
 /** Lowers the number of new pieces in patterns that hold every item of the problem. */
@@ -48,6 +51,8 @@ export class NewCountSearch {
     if (problem.job.kind === 'linear' && this.canImprove(deadline)) {
       yield* this.fillBarsExactly(meter.splitDeadline(deadline, EXACT_SHARE));
     }
+    if (problem.items.length > SLOW_RELAXATION_ITEM_COUNT)
+      yield* this.descend(meter.splitDeadline(deadline, LONG_DESCENT_SHARE));
     if (this.canImprove(deadline) && this.isRelaxationUseful()) yield* this.alternateWithRelaxation(deadline);
     else yield* this.descend(deadline);
   }

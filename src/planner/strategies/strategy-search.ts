@@ -1,4 +1,4 @@
-import type { Strategy } from '@/model/enums';
+import { STRATEGIES, type Strategy } from '@/model/enums';
 
 import { generateColumns } from '../column-generation/generate-columns';
 import { canSolveAsProgram, PatternProgram } from '../column-generation/pattern-program';
@@ -6,6 +6,7 @@ import { roundProgram } from '../column-generation/round-program';
 import { packFirstFit } from '../first-fit';
 import { anneal } from '../local-search/anneal';
 import { packWithinLimits } from '../local-search/feasibility-search';
+import { fillLeftovers } from '../local-search/fill-leftovers';
 import { limitNewCount } from '../local-search/packing';
 import { getNewCountBound } from '../problem/lower-bound';
 import { countOffcutBins, type Problem, sumQuantities } from '../problem/problem';
@@ -40,7 +41,7 @@ const UNPLACED_ITEM_COST = 100;
 /** The phases of planning. Each starts from the best solution in the pool and adds its result to the pool. */
 export class StrategySearch {
   readonly pool: SolutionPool;
-  /** For the items that `minimizeNewCount` placed. Later phases only rearrange them. */
+  /** For the items that `minimizeNewCount` placed. Later phases keep them all placed. */
   private newCountBound = 0;
 
   constructor(
@@ -128,6 +129,15 @@ export class StrategySearch {
 
   *maximizeLeftovers(deadline: number): Task {
     yield* this.annealBest('offcut_first', createReusableLeftoversObjective(this.problem), deadline);
+  }
+
+  /** Gathering waste can open a leftover that holds an unplaced part. */
+  *placeInLeftovers(): Task {
+    if (this.getBestScore().partCount === sumQuantities(this.problem.items)) return;
+    for (const solution of new Set(STRATEGIES.map((strategy) => this.pool.getBest(strategy)))) {
+      const patterns = yield* fillLeftovers(this.problem, listPatterns(solution), this.context);
+      if (patterns) yield* this.pool.addPatterns(patterns);
+    }
   }
 
   private getBestPatterns(strategy: Strategy = 'fewer_new'): Pattern[] {
