@@ -90,6 +90,12 @@ describe('steps', () => {
     expect(listMeasurements(layouts[0])).toEqual(['y 500', 'y 300', 'x 1218', 'x 810', 'x 810', 'x 810']);
   });
 
+  test('a sliver is cut from the one part that needs it, and not from its whole strip', () => {
+    const parts = [createLockedPart(1400, 1220), createLockedPart(1036, 700), createLockedPart(900, 517)];
+    const { layouts } = planFewerNew(createJob([GRAIN_SHEET], parts));
+    expect(listMeasurements(layouts[0])).toEqual(['x 1400', 'y 700', 'x 1036', 'x 900']);
+  });
+
   test('sheets with the same parts have the same layout, also where two parts share a size', () => {
     const parts = [createLockedPart(2000, 600, 5), createLockedPart(2000, 600, 5)];
     const { layouts } = planFewerNew(createJob([{ ...GRAIN_SHEET, quantity: 9 }], parts));

@@ -130,6 +130,13 @@ describe('on random jobs', () => {
     });
   });
 
+  test('easier_cuts opens an extra new piece only where that saves a cut', () => {
+    assertOnResults((_, { candidates: { easier_cuts: easier, fewer_new: fewer } }) => {
+      const opensMore = easier.metrics.newStockCount > fewer.metrics.newStockCount;
+      expect(fewer.metrics.cutCount - easier.metrics.cutCount).toBeGreaterThanOrEqual(opensMore ? 1 : 0);
+    });
+  });
+
   test('no unplaced part fits a leftover', () => {
     assertOnResults((job, { candidates }) => {
       for (const { layouts, unplaced } of Object.values(candidates)) {

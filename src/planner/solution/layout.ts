@@ -69,12 +69,22 @@ function* listStrips({ piece, node, axis }: PendingPiece, sideKerf: number, mete
 }
 
 /**
+ * Whether to leave a sliver on a strip for its one longest child to cut off. That takes as many cuts as shaving the
+ * whole strip, but the cut is shorter and it measures a part.
+ */
+function shouldDeferCut({ piece, node, axis }: PendingPiece, keepSize: number): boolean {
+  const extent = getExtent(node, axis);
+  const hasOneLongestChild = node.axis === getCrossAxis(axis) && getExtent(node.children[1], axis) < extent;
+  return hasOneLongestChild && getExtent(piece, axis) - extent < keepSize;
+}
+
+/**
  * Derives placements, cuts and leftovers from a cut tree. All the parallel cuts of a piece are made while it is in
  * hand; then each strip is finished before the next is picked up. `firstAxis` changes the shape of the leftovers
  * but never the number of cuts.
  */
 export function* buildLayout(problem: Problem, pattern: Pattern, firstAxis: Axis, meter: WorkMeter): Task<Layout> {
-  const { kerf } = problem.job;
+  const { kerf, keepSize } = problem.job;
   const sideKerf = getSideKerf(problem.job);
   const layout: Layout = { placements: [], cuts: [], leftovers: [] };
   const usablePiece = trimStock(problem, pattern.binIndex, layout.cuts);
@@ -85,12 +95,14 @@ export function* buildLayout(problem: Problem, pattern: Pattern, firstAxis: Axis
     const strips = pending.node.axis === axis ? yield* listStrips(pending, sideKerf, meter) : [pending.node];
     const unfinished: PendingPiece[] = [];
     let rest: Rectangle | null = pending.piece;
-    for (const node of strips) {
+    for (let index = 0; index < strips.length; index++) {
+      const node = strips[index];
       if (!rest) throw new RangeError(`pattern.root overflows bin ${pattern.binIndex}`);
       const distance = getExtent(node, axis) - kerf;
       let piece: Rectangle = rest;
       rest = null;
-      if (distance < getExtent(piece, axis)) {
+      const isDeferred = index === strips.length - 1 && shouldDeferCut({ piece, node, axis }, keepSize);
+      if (distance < getExtent(piece, axis) && !isDeferred) {
         const cut: PlannedCut = { type: 'split', axis, position: piece[axis] + distance, piece };
         const { near, far } = splitPiece(cut, kerf);
         layout.cuts.push(cut);

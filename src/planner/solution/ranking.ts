@@ -42,6 +42,8 @@ function compareEasierCuts(first: Score, second: Score): number {
   return (
     comparePlaced(first, second) ||
     first.cutCount - second.cutCount ||
+    // Easier handling alone is not worth another piece.
+    first.newCount - second.newCount ||
     compareHandling(first, second) ||
     compareFewerNew(first, second)
   );

@@ -23,6 +23,8 @@ const STOCK_CHOICE_MOVES: MoveSettings = {
 
 /** Below the cost of one cut, so that leftovers only break ties. */
 const TIE_BREAK_REWARD = 0.9;
+/** In cuts. Without it, a new piece would be opened for nothing but its large leftover. */
+const NEW_PIECE_COST = 0.1;
 /** Far above the cost of one cut, so that cuts only break ties. */
 const REUSE_REWARD = 400;
 /** What a part costs on new stock, relative to the same part on an offcut as large as the largest stock. */
@@ -58,11 +60,11 @@ export function createLeastWasteObjective(problem: Problem): Objective {
   return createAreaObjective(problem, getAreaCost, 0.01, STOCK_CHOICE_MOVES);
 }
 
-/** The fewest cuts, then the waste gathered into large leftovers. */
-export function createFewestCutsObjective(problem: Problem): SolutionObjective {
+/** The fewest cuts on no more stock area, then the waste gathered into large leftovers. */
+export function createTidyObjective(problem: Problem): SolutionObjective {
   return {
     getCost: createCutCost(problem, getGatheredValue, TIE_BREAK_REWARD),
-    getPriorityCost: getZeroCost,
+    getPriorityCost: getAreaCost,
     startTemperature: 0.3,
     endTemperature: 0.05,
     mayUnplace: false,
@@ -71,9 +73,14 @@ export function createFewestCutsObjective(problem: Problem): SolutionObjective {
   };
 }
 
-/** The fewest cuts on no more stock area. */
-export function createTidyObjective(problem: Problem): SolutionObjective {
-  return { ...createFewestCutsObjective(problem), getPriorityCost: getAreaCost };
+/** The fewest cuts, then the fewest new pieces. */
+export function createFewestCutsObjective(problem: Problem): SolutionObjective {
+  const getCutCost = createCutCost(problem, getGatheredValue, NEW_PIECE_COST / 2);
+  return {
+    ...createTidyObjective(problem),
+    getCost: (root, bin) => getCutCost(root, bin) + (bin.isNew ? NEW_PIECE_COST : 0),
+    getPriorityCost: getZeroCost,
+  };
 }
 
 function getNewStockRate({ bins }: Problem): number {

@@ -23,12 +23,15 @@ const MAX_FULL_WEIGHT_QUANTITY = 30;
 const FURTHER_COPY_WEIGHT = 0.02;
 /** A choice of stock makes a small job count as larger, up to this many pieces. */
 const SMALL_JOB_PIECE_COUNT = 45;
+/** Below this many pieces there are so few arrangements that the budget shrinks faster than the job. */
+const TINY_JOB_PIECE_COUNT = 8;
 
 function getDefaultWorkLimit({ parts, stock }: PlanningJob, pieceCount: number): number {
   const fullWeightCount = parts.reduce((sum, part) => sum + Math.min(part.quantity, MAX_FULL_WEIGHT_QUANTITY), 0);
   const partWeight = fullWeightCount + FURTHER_COPY_WEIGHT * (pieceCount - fullWeightCount);
   const smallJobWeight = Math.min(partWeight + Math.min(stock.length, 2 * partWeight), SMALL_JOB_PIECE_COUNT);
-  const relativeSize = Math.max(partWeight, smallJobWeight, 1) / PROPORTIONAL_PIECE_COUNT;
+  const tinyJobFactor = Math.min(1, pieceCount / TINY_JOB_PIECE_COUNT);
+  const relativeSize = (tinyJobFactor * Math.max(partWeight, smallJobWeight)) / PROPORTIONAL_PIECE_COUNT;
   return WORK_PER_PIECE * PROPORTIONAL_PIECE_COUNT * Math.min(relativeSize, relativeSize ** LARGE_JOB_EXPONENT);
 }
 
