@@ -36,7 +36,8 @@ export class SqliteTable<Row extends { id: string }> implements Table<Row> {
     return row ?? null;
   }
 
-  list(filter: Filter<Row> = {}): Promise<Row[]> {
+  async list(filter: Filter<Row> = {}): Promise<Row[]> {
+    if (Object.values(filter).some((expected) => Array.isArray(expected) && expected.length === 0)) return [];
     const { sql, parameters } = this.buildCondition(filter);
     const { sortField } = this.definition;
     // The unary plus stops SQLite from scanning the table in sort order instead of using the filter's index.

@@ -34,5 +34,7 @@ export function createStore(context: WorkflowContext): Store<RootState> {
   // Loading these now lets the first screen mount with its data instead of a skeleton.
   store.dispatch(api.util.prefetch('projects', ''));
   store.dispatch(api.util.prefetch('isBackupDue', undefined));
+  // Most forms need the materials, and this subscription keeps them loaded.
+  void store.dispatch(api.endpoints.materials.initiate());
   return store;
 }

@@ -110,9 +110,11 @@ export function listOffcutSuggestions(context: WorkflowContext, projectId: strin
     const project = await reader.projects.find(projectId);
     if (!project || !isProjectEditable(project)) return [];
     const { materialId } = project;
-    const material = await requireMaterial(reader, materialId);
-    const parts = await listProjectParts(reader, projectId);
-    const pieces = await reader.stock.list({ ...IN_RACK_FILTER, materialId, origin: 'offcut', needsCheck: false });
+    const [material, parts, pieces] = await Promise.all([
+      requireMaterial(reader, materialId),
+      listProjectParts(reader, projectId),
+      reader.stock.list({ ...IN_RACK_FILTER, materialId, origin: 'offcut', needsCheck: false }),
+    ]);
     const suggestions = await suggestPieces(reader, { parts, pieces, material, projectId, fitLimit: FITS_PER_PART });
     return demoteExactFits(suggestions)
       .map((suggestion, index) => ({ ...suggestion, part: parts[index] }))

@@ -40,7 +40,9 @@ function TextLines({ lines, color }: { lines: TextLine[]; color: string }): Reac
   return lines.map(({ text, x, y, fontSize, isBold, isVertical }, index) => (
     <SvgText
       key={index}
-      transform={`translate(${x} ${y}) rotate(${isVertical ? -90 : 0})`}
+      x={x}
+      y={y}
+      transform={isVertical ? `rotate(-90 ${x} ${y})` : undefined}
       fontSize={fontSize}
       fontFamily={isBold ? FONTS.semibold : FONTS.regular}
       textAnchor="middle"

@@ -27,6 +27,9 @@ import { PlanFooter } from './plan-footer';
 import { UnplacedSection } from './unplaced-section';
 import { useGeneratePlans } from './use-generate-plans';
 
+/** One layout fills the first screen, so the second need not be drawn before it shows. */
+const LAYOUT_DRAWING = { initialDrawBatchSize: 1 };
+
 /** A layout and its shown steps form one card, which `isLast` closes. */
 type PlanItem = { id: string; isLast: boolean } & (
   { type: 'layout'; group: LayoutView[] } | { type: 'step'; instruction: StepInstruction }
@@ -123,6 +126,7 @@ export function PlanDetailScreen({ detail, strategy }: { detail: PlanDetail; str
       <VirtualList
         items={listPlanItems(groups, expandedIds)}
         keyExtractor={(item) => item.id}
+        overrideProps={LAYOUT_DRAWING}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         header={

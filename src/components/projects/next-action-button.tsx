@@ -1,8 +1,10 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCommand } from '@/hooks/use-command';
 import { type Confirmation, useDialogs } from '@/hooks/use-dialogs';
+import { useLayoutViewsQuery } from '@/store/api';
 import type { WorkflowContext } from '@/workflows/context';
 import type { NextAction } from '@/workflows/projects/load-project';
 import { startSession } from '@/workflows/sessions/run-session';
@@ -36,6 +38,8 @@ export function NextActionButton({ projectId, action, hasUnaddedPart }: NextActi
   const { runTask } = useCommand();
   const { requestConfirmation } = useDialogs();
   const generatePlans = useGeneratePlans();
+  // Loaded ahead, so that the first step does not wait for a large plan.
+  useLayoutViewsQuery(action.type === 'start_cutting' ? action.planId : skipToken);
 
   async function performAction(workshop: WorkflowContext): Promise<void> {
     if (hasUnaddedPart && !(await requestConfirmation(UNADDED_PART_CONFIRMATION))) return;

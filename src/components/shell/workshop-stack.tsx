@@ -10,8 +10,13 @@ import { Screen } from '../nav/screen';
 import { FirstLaunchScreen } from '../settings/first-launch-screen';
 import { QueryFallback } from '../ui/query-fallback';
 
-function RouteStack(): ReactElement {
+/** A component of its own, because its hook renders again on every navigation. */
+function LaunchTasks(): null {
   useLaunchTasks();
+  return null;
+}
+
+function RouteStack(): ReactElement {
   return (
     <>
       <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
@@ -19,6 +24,7 @@ function RouteStack(): ReactElement {
         <Stack.Screen name="plans/[id]/review" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <CaptureBar />
+      <LaunchTasks />
     </>
   );
 }

@@ -7,8 +7,7 @@ import type { Reader } from '../context';
 import { createProgressCounter, type ProgressListener } from './progress';
 
 export async function countCollections(tables: TableSet): Promise<CollectionCounts> {
-  const entries: [string, number][] = [];
-  for (const name of COLLECTION_NAMES) entries.push([name, await tables[name].count()]);
+  const entries = await Promise.all(COLLECTION_NAMES.map(async (name) => [name, await tables[name].count()]));
   return Object.fromEntries(entries) as CollectionCounts;
 }
 

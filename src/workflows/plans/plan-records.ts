@@ -6,12 +6,12 @@ import type { Reader, Transaction } from '../context';
 
 export async function loadPlanRecords(reader: Reader, plan: Plan): Promise<PlanRecords> {
   const filter = { planId: plan.id };
-  return {
-    plan,
-    layouts: await reader.layouts.list(filter),
-    steps: await reader.steps.list(filter),
-    unplaced: await reader.unplaced.list(filter),
-  };
+  const [layouts, steps, unplaced] = await Promise.all([
+    reader.layouts.list(filter),
+    reader.steps.list(filter),
+    reader.unplaced.list(filter),
+  ]);
+  return { plan, layouts, steps, unplaced };
 }
 
 export async function savePlanRecords(transaction: Transaction, records: PlanRecords): Promise<void> {

@@ -43,11 +43,13 @@ export function assertJobWithinLimit(parts: Part[]): void {
 
 export async function loadPlanningInput(reader: Reader, project: Project): Promise<PlanningInput> {
   const { materialId } = project;
-  const material = await requireMaterial(reader, materialId);
-  const parts = await listProjectParts(reader, project.id);
-  const rack = await reader.stock.list({ ...IN_RACK_FILTER, materialId });
+  const [material, parts, rack, recordCount] = await Promise.all([
+    requireMaterial(reader, materialId),
+    listProjectParts(reader, project.id),
+    reader.stock.list({ ...IN_RACK_FILTER, materialId }),
+    reader.stock.count({ materialId, discardedAt: null }),
+  ]);
   const usableStock = rack.filter((piece) => isUsableStock(piece, project.id) && canTakeTrim(piece, material.edgeTrim));
-  const recordCount = await reader.stock.count({ materialId, discardedAt: null });
 
   // Sorted, so that neither the plans nor the fingerprint depend on the order in which stock was entered.
   const groups = [

@@ -30,13 +30,17 @@ function findMatch(project: Project, searchText: string, matchingLabel: string |
 export function listProjects(context: WorkflowContext, query: string): Promise<ProjectListItem[]> {
   return runQuery(context, async (reader) => {
     const searchText = foldText(query.trim());
-    const materialNames = new Map((await reader.materials.list()).map(({ id, name }) => [id, name]));
-    const items = (await reader.projects.list())
+    const [materials, projects, matchingParts] = await Promise.all([
+      reader.materials.list(),
+      reader.projects.list(),
+      searchText === '' ? [] : reader.queries.searchPartLabels(searchText),
+    ]);
+    const materialNames = new Map(materials.map(({ id, name }) => [id, name]));
+    const items = projects
       .reverse()
       .map((project) => ({ project, materialName: materialNames.get(project.materialId) ?? '', match: null }));
     if (searchText === '') return items;
 
-    const matchingParts = await reader.queries.searchPartLabels(searchText);
     const labels = new Map(matchingParts.map(({ projectId, label }) => [projectId, label]));
     return items
       .map((item) => ({ ...item, match: findMatch(item.project, searchText, labels.get(item.project.id)) }))

@@ -1,14 +1,13 @@
 import type { Material } from '@/model/material';
-import { isProjectEditable, type Part, type Project } from '@/model/project';
-import type { Session } from '@/model/session';
+import type { Part, Project } from '@/model/project';
+import { isSessionOpen, type Session } from '@/model/session';
 import { IN_RACK_FILTER } from '@/model/stock';
 
-import { requireRecord, runQuery, type WorkflowContext } from '../context';
+import { type Reader, requireRecord, runQuery, type WorkflowContext } from '../context';
 import { requireMaterial } from '../materials';
 import { listLatestCandidates } from '../plans/plan-records';
 import { loadPlanningInput } from '../plans/planning-input';
 import { hasJobChanged, isPlanStale } from '../plans/staleness';
-import { findOpenSession } from '../sessions/session-records';
 import { listProjectParts } from './project-records';
 
 export type NextAction =
@@ -36,34 +35,43 @@ export interface PartDetail {
   material: Material;
 }
 
-function getNextAction(detail: Omit<ProjectDetail, 'nextAction'>, hasCandidates: boolean): NextAction {
+async function hasCurrentCandidates(reader: Reader, project: Project): Promise<boolean> {
+  const [candidate] = await listLatestCandidates(reader, project.id);
+  return candidate !== undefined && !isPlanStale(candidate, await loadPlanningInput(reader, project));
+}
+
+async function findNextAction(reader: Reader, detail: Omit<ProjectDetail, 'nextAction'>): Promise<NextAction> {
   const { project, parts, session, isChosenPlanOutdated } = detail;
-  if (session && !session.endedAt) return { type: 'continue_cutting', sessionId: session.id };
+  if (session && isSessionOpen(session)) return { type: 'continue_cutting', sessionId: session.id };
   if (session && project.status === 'completed') return { type: 'view_result', sessionId: session.id };
   if (parts.length === 0) return { type: 'add_parts' };
   if (project.chosenPlanId && !isChosenPlanOutdated) return { type: 'start_cutting', planId: project.chosenPlanId };
-  return { type: hasCandidates ? 'compare_plans' : 'generate_plans' };
+  return { type: (await hasCurrentCandidates(reader, project)) ? 'compare_plans' : 'generate_plans' };
 }
 
 export function loadProjectDetail(context: WorkflowContext, projectId: string): Promise<ProjectDetail | null> {
   return runQuery(context, async (reader) => {
-    const project = await reader.projects.find(projectId);
+    const [project, parts, sessions] = await Promise.all([
+      reader.projects.find(projectId),
+      listProjectParts(reader, projectId),
+      reader.sessions.list({ projectId }),
+    ]);
     if (!project) return null;
-    const material = await requireMaterial(reader, project.materialId);
-    const parts = await listProjectParts(reader, projectId);
-    const chosenPlan =
-      project.status === 'planned' && project.chosenPlanId ? await reader.plans.find(project.chosenPlanId) : null;
+    const { materialId, status, chosenPlanId } = project;
+    const [material, stockCount, chosenPlan] = await Promise.all([
+      requireMaterial(reader, materialId),
+      reader.stock.count({ ...IN_RACK_FILTER, materialId }),
+      status === 'planned' && chosenPlanId ? reader.plans.find(chosenPlanId) : null,
+    ]);
     const detail = {
       project,
       material,
       parts,
-      stockCount: await reader.stock.count({ ...IN_RACK_FILTER, materialId: material.id }),
+      stockCount,
       isChosenPlanOutdated: chosenPlan !== null && hasJobChanged(chosenPlan, { material, parts }),
-      session: (await findOpenSession(reader, projectId)) ?? (await reader.sessions.list({ projectId })).pop() ?? null,
+      session: sessions.find(isSessionOpen) ?? sessions.pop() ?? null,
     };
-    const [candidate] = isProjectEditable(project) ? await listLatestCandidates(reader, projectId) : [];
-    const hasCandidates = candidate !== undefined && !isPlanStale(candidate, await loadPlanningInput(reader, project));
-    return { ...detail, nextAction: getNextAction(detail, hasCandidates) };
+    return { ...detail, nextAction: await findNextAction(reader, detail) };
   });
 }
 

@@ -62,10 +62,14 @@ export function listInventory(context: WorkflowContext, request: InventoryFilter
       ...(request.materialId ? { materialId: request.materialId } : {}),
       ...(await buildSearchFilter(reader, request.searchText.trim())),
     };
-    const batchIds = await reader.queries.listNewestBatchIds(filter, request.batchLimit);
+    const [batchIds, pieceCount, needsCheckCount, materials] = await Promise.all([
+      reader.queries.listNewestBatchIds(filter, request.batchLimit),
+      reader.stock.count(filter),
+      reader.stock.count(CATEGORY_FILTERS.needs_check),
+      reader.materials.list(),
+    ]);
     const pieces = await reader.stock.list({ ...filter, batchId: batchIds });
-    const pieceCount = await reader.stock.count(filter);
-    const materialById = indexById(await reader.materials.list());
+    const materialById = indexById(materials);
     const projectNames = await loadProjectNames(
       reader,
       pieces.map((piece) => piece.reservedForProjectId),
@@ -77,7 +81,6 @@ export function listInventory(context: WorkflowContext, request: InventoryFilter
       material: requireValue(materialById.get(piece.materialId), `material ${piece.materialId}`),
       reservedForName: projectNames.get(piece.reservedForProjectId) ?? null,
     }));
-    const needsCheckCount = await reader.stock.count(CATEGORY_FILTERS.needs_check);
     return { lines, hasMore: pieces.length < pieceCount, pieceCount, needsCheckCount };
   });
 }
