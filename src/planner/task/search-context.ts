@@ -14,9 +14,9 @@ export interface SearchContext {
 export const SEARCH_DEADLINE = 0.95;
 
 const SEED = 1;
-const WORK_PER_PIECE = 120_000;
+const WORK_PER_PIECE = 95_000;
 /** Up to this many pieces the budget is proportional to the job; beyond it, it grows ever more slowly. */
-const PROPORTIONAL_PIECE_COUNT = 140;
+const PROPORTIONAL_PIECE_COUNT = 190;
 const LARGE_JOB_EXPONENT = 0.28;
 /** Further copies of a part hardly make a job harder. */
 const MAX_FULL_WEIGHT_QUANTITY = 30;
