@@ -23,7 +23,7 @@ export function countNewPieces({ bins }: Problem, patterns: readonly Pattern[]):
 }
 
 /** Rows keep their indexes, so a pattern of a subproblem is also a pattern of the whole problem. */
-export function* replaceQuantities<Row extends { quantity: number }>(
+function* replaceQuantities<Row extends { quantity: number }>(
   rows: readonly Row[],
   getQuantity: (row: Row, index: number) => number,
   meter: WorkMeter,
