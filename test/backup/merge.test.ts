@@ -5,18 +5,12 @@ import { completeStep } from '@/workflows/sessions/run-session';
 import { correctPieceSize } from '@/workflows/stock/correct-piece';
 import { discardStockLine, updateStockLine } from '@/workflows/stock/edit-stock';
 
-import {
-  buildStockInput,
-  createProject,
-  cutProject,
-  cutSteps,
-  endSessionWithDefaults,
-  planProject,
-} from '../../dev/workshop-builder';
+import { createProject, cutProject, cutSteps, endSessionWithDefaults, planProject } from '../../dev/workshop-builder';
 import {
   cloneWorkshop,
   countNewStockByStatus,
   createTwoSheetJob,
+  editStockLine,
   exportParsedBackup,
   exportBackupText,
   readAllData,
@@ -58,14 +52,14 @@ test('the newer version of a record wins on both devices', async () => {
 
 test('consumed stock stays consumed against a newer edit', async () => {
   await cutProject(local, projectId);
-  await updateStockLine(remote, { pieceId, input: buildStockInput({ quantity: 5, location: 'Loft' }) });
+  await editStockLine(remote, pieceId, { quantity: 5, location: 'Loft' });
   await mergeInto(local);
   expect(await countNewStockByStatus(local)).toEqual({ available: 3, consumed: 2 });
 });
 
 test('discarded stock stays discarded against a newer edit', async () => {
   await discardStockLine(local, pieceId);
-  await updateStockLine(remote, { pieceId, input: buildStockInput({ quantity: 5, location: 'Loft' }) });
+  await editStockLine(remote, pieceId, { quantity: 5, location: 'Loft' });
   await mergeInto(local);
   expect(await countNewStockByStatus(local)).toEqual({ discarded: 5 });
 });

@@ -149,7 +149,11 @@ export const OPERATIONS = {
   },
   editStock({ data, sampler }) {
     const piece = sampler.pick(data.stock);
-    return bindCommand(updateStockLine, { pieceId: piece.id, input: sampleStock(sampler, getKind(piece)) });
+    return bindCommand(updateStockLine, {
+      pieceId: piece.id,
+      expectedUpdatedAt: piece.updatedAt,
+      input: sampleStock(sampler, getKind(piece)),
+    });
   },
   measurePiece({ data, sampler }) {
     const piece = sampler.pick(data.stock);

@@ -2,13 +2,15 @@ import type { Device, PickedFile, SqlConnection } from '@/device/device';
 import { type Backup, readBackup } from '@/lib/backup/read-backup';
 import { groupBy } from '@/model/collections';
 import { requireValue } from '@/model/errors';
+import type { StockInput } from '@/model/stock';
 import { COLLECTION_NAMES, type WorkshopData } from '@/model/workshop-data';
 import { shareBackup } from '@/workflows/backup/export-backup';
 import { replaceWithBackup } from '@/workflows/backup/import-backup';
 import type { WorkflowContext } from '@/workflows/context';
 import { openWorkshop } from '@/workflows/open-workshop';
+import { updateStockLine } from '@/workflows/stock/edit-stock';
 
-import { createMaterial, createProject, createStock } from '../../dev/workshop-builder';
+import { buildStockInput, createMaterial, createProject, createStock } from '../../dev/workshop-builder';
 import { createTestDevice, type TestDevice } from './test-device';
 
 export interface TestWorkshop extends WorkflowContext {
@@ -73,6 +75,15 @@ export async function cloneWorkshop(source: TestWorkshop): Promise<TestWorkshop>
   const clone = await openTestWorkshop();
   await replaceWithBackup(clone, { backup: await exportParsedBackup(source) });
   return clone;
+}
+
+export async function editStockLine(
+  workshop: TestWorkshop,
+  pieceId: string,
+  fields: Partial<StockInput>,
+): Promise<void> {
+  const [{ updatedAt }] = await workshop.repository.read(({ stock }) => stock.list({ id: pieceId }));
+  await updateStockLine(workshop, { pieceId, expectedUpdatedAt: updatedAt, input: buildStockInput(fields) });
 }
 
 export function storePickedFile(device: TestDevice, name: string, contents: string | Buffer): PickedFile {

@@ -18,7 +18,13 @@ import {
   cutSteps,
   planProject,
 } from '../../dev/workshop-builder';
-import { countNewStockByStatus, createTwoSheetJob, readAllData, type TestWorkshop } from '../support/test-workshop';
+import {
+  countNewStockByStatus,
+  createTwoSheetJob,
+  editStockLine,
+  readAllData,
+  type TestWorkshop,
+} from '../support/test-workshop';
 
 let workshop: TestWorkshop;
 let materialId: string;
@@ -118,8 +124,17 @@ describe('stock', () => {
   });
 
   test('lowering a quantity discards the surplus', async () => {
-    await updateStockLine(workshop, { pieceId, input: buildStockInput({ quantity: 2 }) });
+    await editStockLine(workshop, pieceId, { quantity: 2 });
     expect(await countNewStockByStatus(workshop)).toEqual({ available: 2, discarded: 3 });
+  });
+
+  test('a repeated edit that joins two lines discards nothing', async () => {
+    await correctPieceSize(workshop, { pieceId, size: { length: 2400, width: 1220 } });
+    const [{ updatedAt }] = await workshop.repository.read(({ stock }) => stock.list({ id: pieceId }));
+    const request = { pieceId, expectedUpdatedAt: updatedAt, input: buildStockInput({ quantity: 1 }) };
+    await updateStockLine(workshop, request);
+    await updateStockLine(workshop, request);
+    expect(await listLines()).toEqual(['5 available']);
   });
 
   test.each([
@@ -127,9 +142,7 @@ describe('stock', () => {
     ['consumed', cutProject],
   ])('a %s piece cannot be edited or removed', async (_, takeStock) => {
     await takeStock(workshop, projectId);
-    await expect(updateStockLine(workshop, { pieceId, input: buildStockInput({ length: 100 }) })).rejects.toThrow(
-      'can’t be changed',
-    );
+    await expect(editStockLine(workshop, pieceId, { length: 100 })).rejects.toThrow('can’t be changed');
     await expect(discardStockLine(workshop, pieceId)).rejects.toThrow('can’t be changed');
   });
 

@@ -23,7 +23,7 @@ export function EditStockScreen({ detail: { piece, quantity, material } }: { det
   const closeForm = useFormClose(form);
 
   async function saveAndClose(workshop: WorkflowContext, input: StockInput): Promise<void> {
-    await updateStockLine(workshop, { pieceId: piece.id, input });
+    await updateStockLine(workshop, { pieceId: piece.id, expectedUpdatedAt: piece.updatedAt, input });
     closeForm();
   }
 

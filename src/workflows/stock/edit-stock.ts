@@ -10,6 +10,13 @@ import { type Reader, requireRecord, runCommand, type WorkflowContext } from '..
 import { assertTrimFits, requireMaterial } from '../materials';
 import { createStockItem } from './add-stock';
 
+interface StockLineUpdate {
+  pieceId: string;
+  /** An edit can join two lines, and a repeated request must not then discard the other line's pieces. */
+  expectedUpdatedAt: string;
+  input: StockInput;
+}
+
 /** The pieces that share an inventory line with `piece`, starting with it. */
 export async function listStockLine(reader: Reader, piece: StockItem): Promise<StockItem[]> {
   const batch = await reader.stock.list({ batchId: piece.batchId });
@@ -26,11 +33,12 @@ function assertAvailable(piece: StockItem): void {
 /** Applies `input` to the whole inventory line of `pieceId`, adding or discarding pieces to reach its quantity. */
 export function updateStockLine(
   context: WorkflowContext,
-  { pieceId, input }: { pieceId: string; input: StockInput },
+  { pieceId, expectedUpdatedAt, input }: StockLineUpdate,
 ): Promise<void> {
   return runCommand(context, async (transaction) => {
     const { device, now } = transaction;
     const piece = await requireRecord(transaction.stock, pieceId, 'stock');
+    if (piece.updatedAt !== expectedUpdatedAt) return;
     assertAvailable(piece);
     const material = await requireMaterial(transaction, piece.materialId);
     const fixedFields = piece.origin === 'offcut' ? { origin: piece.origin, quantity: 1 } : { origin: piece.origin };
