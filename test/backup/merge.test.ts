@@ -3,7 +3,7 @@ import { deleteProject } from '@/workflows/projects/delete-project';
 import { removePart, updatePart } from '@/workflows/projects/edit-parts';
 import { completeStep } from '@/workflows/sessions/run-session';
 import { correctPieceSize } from '@/workflows/stock/correct-piece';
-import { discardStockLine, updateStockLine } from '@/workflows/stock/edit-stock';
+import { discardStockLine } from '@/workflows/stock/edit-stock';
 
 import { createProject, cutProject, cutSteps, endSessionWithDefaults, planProject } from '../../dev/workshop-builder';
 import {
