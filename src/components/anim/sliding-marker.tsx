@@ -11,12 +11,11 @@ export function SlidingMarker({
   children,
 }: PropsWithChildren<{ index: number; slotCount: number }>): ReactElement {
   const position = useAnimatedStyle(() => ({
-    width: `${100 / slotCount}%`,
-    left: withTiming(`${(100 * index) / slotCount}%`, EASE_OUT),
+    transform: [{ translateX: withTiming<`${number}%`>(`${100 * index}%`, EASE_OUT) }],
   }));
-  return <Animated.View style={[styles.marker, position]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.marker, { width: `${100 / slotCount}%` }, position]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  marker: { position: 'absolute', left: 0, top: 0, bottom: 0, pointerEvents: 'none' },
 });
