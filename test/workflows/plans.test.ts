@@ -207,7 +207,7 @@ describe('unplaced parts', () => {
     await planProject(workshop, await createProject(workshop, { materialId, parts: [['Top', 2000, 1000, 5]] }));
     await generatePlans(workshop, { projectId });
     expect(await loadCandidates(workshop, projectId)).toMatchObject({
-      unplacedAdvice: [{ reason: 'not_enough_stock' }],
+      unplacedAdvice: [{ reason: 'not_enough_stock', explanation: 'All of your Birch ply is reserved or used up.' }],
     });
   });
 });

@@ -4,6 +4,7 @@ import { requireValue } from '@/model/errors';
 import type { MaterialInput } from '@/model/material';
 import type { Plan, SnapshotPart, UnplacedPart } from '@/model/plan';
 import type { ClosestStock } from '@/planner/explain-unplaced';
+import type { PlanningJob } from '@/planner/types';
 
 import { formatLength, formatSize } from '../length/format-length';
 
@@ -33,14 +34,18 @@ function describeShortfall({ stock, shortfall, appliedTrim }: ClosestStock, { un
   return `${excesses.filter(Boolean).join(' and ')} for ${formatSize(stock, unit)}${trimClause}.`;
 }
 
+/** `closestStock` is null where the part's size is not the cause. */
 export function describeUnplacedGroup(
   { part, count, reason }: UnplacedGroup,
   closestStock: ClosestStock | null,
-  material: MaterialInput,
+  { material, job }: { material: MaterialInput; job: PlanningJob },
 ): string {
   if (reason === 'no_stock') return `No ${material.name} is recorded in your inventory.`;
-  if (closestStock === null) return `All of your ${material.name} is reserved or used up.`;
-  if (reason === 'not_enough_stock') return `The stock ran out after ${part.quantity - count} of ${part.quantity}.`;
+  if (job.stock.length === 0) return `All of your ${material.name} is reserved or used up.`;
+  if (closestStock === null) {
+    const placedCount = part.quantity - count;
+    return `The stock ran out ${placedCount === 0 ? 'before this part' : `after ${placedCount} of ${part.quantity}`}.`;
+  }
   if (reason === 'too_large') return describeShortfall(closestStock, material);
   return `${formatSize(closestStock.stock, material.unit)} holds it only when turned, so it fits if grain is unlocked.`;
 }

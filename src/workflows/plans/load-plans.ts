@@ -43,10 +43,10 @@ export interface PlanDetail {
 function buildUnplacedAdvice(plan: Plan, unplaced: UnplacedPart[], input: PlanningInput | null): UnplacedAdvice[] {
   return groupUnplacedParts(plan, unplaced).map((group) => {
     const part = group.reason === 'grain_conflict' ? { ...group.part, grainLocked: false } : group.part;
-    const closestStock = input && findClosestStock(part, input.job);
+    const closestStock = input && group.reason !== 'not_enough_stock' ? findClosestStock(part, input.job) : null;
     return {
       ...group,
-      explanation: input && describeUnplacedGroup(group, closestStock, input.material),
+      explanation: input && describeUnplacedGroup(group, closestStock, input),
       fitsWithoutTrim: group.reason === 'too_large' && (closestStock?.fitsWithoutTrim ?? false),
     };
   });
