@@ -17,6 +17,7 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     ...['ios', 'android'].map((platform) => ({

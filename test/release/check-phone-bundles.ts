@@ -4,14 +4,14 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { runExpo } from '../support/run-expo';
+import { EXPORT_ARGUMENTS, runExpo } from '../support/run-expo';
 
 const OUTPUT_DIRECTORY = 'build/phone';
 
 // The Hermes compiler ships no binary for Linux on Arm.
 const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 runExpo([
-  'export',
+  ...EXPORT_ARGUMENTS,
   '--platform',
   'ios',
   '--platform',

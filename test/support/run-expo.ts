@@ -1,7 +1,11 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
 const EXPO_CLI = resolve('node_modules/.bin/expo');
+
+/** On two cores Metro would otherwise use one worker. */
+export const EXPORT_ARGUMENTS = ['export', '--max-workers', String(availableParallelism())];
 
 /** Runs an Expo CLI command with no network access. Throws, with its output, if it fails. */
 export function runExpo(
