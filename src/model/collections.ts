@@ -22,6 +22,10 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+export function countPieces(items: readonly { quantity: number }[]): number {
+  return sumBy(items, (item) => item.quantity);
+}
+
 /** Orders by code unit, which is chronological for timestamps and the same on every device. */
 export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;

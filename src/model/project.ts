@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { sumBy } from './collections';
 import { STOCK_KINDS } from './enums';
 import { countSchema, idSchema, nameSchema, notesSchema, quantitySchema, sizeFields, timestampSchema } from './fields';
 
@@ -41,8 +40,4 @@ export function isProjectEditable({ status }: Project): boolean {
 
 export function toPartInput({ label, length, width, quantity, grainLocked }: PartInput): PartInput {
   return { label, length, width, quantity, grainLocked };
-}
-
-export function countPieces(items: readonly { quantity: number }[]): number {
-  return sumBy(items, (item) => item.quantity);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '@/model/collections';
 import { STRATEGIES } from '@/model/enums';
 
 import { createProblem } from './problem/create-problem';
@@ -39,7 +40,7 @@ function* searchJob(job: PlanningJob, knownPlans: KnownLayout[][], context: Sear
   }
 
   const phases = listPhases(problem, search);
-  let remainingWeight = phases.reduce((sum, phase) => sum + phase.weight, 0);
+  let remainingWeight = sumBy(phases, (phase) => phase.weight);
   for (const { weight, run } of phases) {
     yield* run(meter.splitDeadline(SEARCH_DEADLINE, weight / remainingWeight));
     remainingWeight -= weight;

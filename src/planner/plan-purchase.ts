@@ -1,7 +1,7 @@
+import { countPieces } from '@/model/collections';
 import { getArea } from '@/model/geometry';
 
 import { createProblem } from './problem/create-problem';
-import { sumQuantities } from './problem/problem';
 import { StrategySearch } from './strategies/strategy-search';
 import { createSearchContext, SEARCH_DEADLINE, type SearchContext } from './task/search-context';
 import { reportProgress, type Task } from './task/work-meter';
@@ -13,7 +13,7 @@ const COUNT_SHARE = 0.6;
 function* searchPurchase(job: PlanningJob, shopSizes: StockShape[], context: SearchContext): Task<PurchaseResult> {
   const { meter } = context;
   const ownedRowCount = job.stock.length;
-  const pieceCount = sumQuantities(job.parts);
+  const pieceCount = countPieces(job.parts);
   const stock = [...job.stock, ...shopSizes.map((size) => ({ ...size, quantity: pieceCount }))];
   // Owned stock costs nothing, so the search minimises the purchase alone.
   const problem = yield* createProblem({ ...job, stock }, meter, (row, stockIndex) =>

@@ -14,7 +14,7 @@ import {
 import type { ColumnRole, SourceList } from '@/lib/cut-list/types';
 import { formatSize } from '@/lib/length/format-length';
 import { formatCount, joinDetails } from '@/lib/text/phrases';
-import { countPieces } from '@/model/project';
+import { countPieces } from '@/model/collections';
 import { useMaterialsQuery } from '@/store/api';
 import type { WorkflowContext } from '@/workflows/context';
 import { importParts } from '@/workflows/projects/import-parts';

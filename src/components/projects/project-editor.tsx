@@ -6,9 +6,9 @@ import { useDialogs } from '@/hooks/use-dialogs';
 import { useUnsavedGuard } from '@/hooks/use-unsaved-guard';
 import { formatRoundedArea } from '@/lib/length/format-length';
 import { formatCount, joinDetails } from '@/lib/text/phrases';
-import { sumBy } from '@/model/collections';
+import { countPieces, sumBy } from '@/model/collections';
 import { getArea } from '@/model/geometry';
-import { countPieces, isProjectEditable } from '@/model/project';
+import { isProjectEditable } from '@/model/project';
 import { releasePlan } from '@/workflows/plans/choose-plan';
 import type { ProjectDetail } from '@/workflows/projects/load-project';
 

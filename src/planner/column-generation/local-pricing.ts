@@ -1,3 +1,5 @@
+import { sumBy } from '@/model/collections';
+
 import { getCostWork } from '../local-search/anneal';
 import { pickLeaf } from '../local-search/pick-leaf';
 import { getRemovalWork, removeRandomNode } from '../local-search/remove-node';
@@ -79,7 +81,7 @@ export class LocalPricing {
       root = yield* this.fill(root, bin);
       if (meter.spend(2 * getCostWork(root) + this.insertionOrder.length)) yield;
       if (!root) continue;
-      const value = listItems(root).reduce((sum, itemIndex) => sum + itemValues[itemIndex], 0);
+      const value = sumBy(listItems(root), (itemIndex) => itemValues[itemIndex]);
       const profit = value - costs.getCost(root, bin) - this.program.getBinPrice(binIndex);
       if (profit > bestProfit - MIN_PROFIT / STEPS_PER_START) {
         best = root;

@@ -1,5 +1,7 @@
+import { countPieces } from '@/model/collections';
+
 import type { GetPatternCost } from '../local-search/anneal';
-import { type Problem, sumQuantities } from '../problem/problem';
+import type { Problem } from '../problem/problem';
 import { type CutNode, listItems, type Pattern } from '../solution/cut-tree';
 import type { Task, WorkMeter } from '../task/work-meter';
 import { type Column, Simplex } from './simplex';
@@ -44,7 +46,7 @@ export class PatternProgram {
     const { items, bins } = problem;
     const rightHandSides = [...items, ...bins].map((row) => row.quantity);
     this.newCountRow = rightHandSides.length;
-    rightHandSides.push(Math.min(costs.maxNewCount, sumQuantities(items) + 1));
+    rightHandSides.push(Math.min(costs.maxNewCount, countPieces(items) + 1));
     const createUnitColumn = (row: number, coefficient: number, cost: number): PatternColumn => ({
       cost,
       rows: [row],

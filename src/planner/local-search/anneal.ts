@@ -47,7 +47,7 @@ function evaluateMove(pieces: readonly Piece[], { getCost, getPriorityCost }: Ob
 }
 
 /** Simulated annealing from `patterns` until `deadline`. Returns the best patterns seen, all within `limits`. */
-export function* anneal(
+export function* annealPatterns(
   problem: Problem,
   patterns: Pattern[],
   objective: Objective,

@@ -1,4 +1,6 @@
-import { type Problem, sumItemAreas, sumQuantities } from '../problem/problem';
+import { countPieces } from '@/model/collections';
+
+import { type Problem, sumItemAreas } from '../problem/problem';
 import { listItems, type Pattern } from '../solution/cut-tree';
 import type { SearchContext } from '../task/search-context';
 import type { Task, WorkMeter } from '../task/work-meter';
@@ -62,7 +64,7 @@ export class FeasibilitySearch {
     const settings = job.kind === 'linear' ? TIGHT_BAR_MOVES : TIGHT_PACKING_MOVES;
     this.move = new RuinRecreateMove(packing, settings, context.random);
     this.totalArea = sumItemAreas(items);
-    this.temperature = (TEMPERATURE * this.totalArea) / sumQuantities(items);
+    this.temperature = (TEMPERATURE * this.totalArea) / countPieces(items);
   }
 
   /** Returns null at `deadline`. A later call resumes the search. */

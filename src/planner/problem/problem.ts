@@ -1,3 +1,4 @@
+import { sumBy } from '@/model/collections';
 import type { UnplacedReason } from '@/model/enums';
 
 import type { CutNode } from '../solution/cut-tree';
@@ -51,12 +52,8 @@ export interface Problem {
   misfitReasons: (UnplacedReason | null)[];
 }
 
-export function sumQuantities(rows: readonly { quantity: number }[]): number {
-  return rows.reduce((sum, row) => sum + row.quantity, 0);
-}
-
 export function sumItemAreas(items: readonly Item[]): number {
-  return items.reduce((sum, item) => sum + item.area * item.quantity, 0);
+  return sumBy(items, (item) => item.area * item.quantity);
 }
 
 /** The kerf that is added to widths. */

@@ -5,7 +5,7 @@ import { type Axis, type CutNode, getCrossAxis, getExtent, joinNodes } from './c
 /** `joinNodes` for any number of nodes in any order, where its own sort would take quadratic time. */
 export function* joinInSlices(axis: Axis, nodes: readonly CutNode[], meter: WorkMeter): Task<CutNode> {
   const crossAxis = getCrossAxis(axis);
-  const compare = (first: CutNode, second: CutNode): number =>
+  const compareNodes = (first: CutNode, second: CutNode): number =>
     getExtent(second, crossAxis) - getExtent(first, crossAxis);
-  return joinNodes(axis, yield* sortInSlices(nodes, compare, meter));
+  return joinNodes(axis, yield* sortInSlices(nodes, compareNodes, meter));
 }

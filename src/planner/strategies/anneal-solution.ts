@@ -1,4 +1,6 @@
-import { anneal, type Objective } from '../local-search/anneal';
+import { sumBy } from '@/model/collections';
+
+import { annealPatterns, type Objective } from '../local-search/anneal';
 import { limitNewCount } from '../local-search/packing';
 import type { Problem } from '../problem/problem';
 import { restrictToPatterns, restrictToPlaced } from '../problem/subproblem';
@@ -17,7 +19,7 @@ const MIN_REPETITIVE_PIECE_COUNT = 40;
 
 /** Whether a solution is a production run: many pieces of stock, cut in few different ways. */
 export function isRepetitive({ runs }: Solution): boolean {
-  const pieceCount = runs.reduce((sum, run) => sum + run.count, 0);
+  const pieceCount = sumBy(runs, (run) => run.count);
   return pieceCount >= Math.max(MIN_REPETITIVE_PIECE_COUNT, 2 * runs.length);
 }
 
@@ -49,16 +51,23 @@ export function* annealSolution(
   const { meter } = context;
   if (!objective.keepsRepeats || !isRepetitive(solution)) {
     const start = listPatterns(solution);
-    return yield* anneal(yield* restrictToPlaced(problem, start, meter), start, objective, limits, deadline, context);
+    return yield* annealPatterns(
+      yield* restrictToPlaced(problem, start, meter),
+      start,
+      objective,
+      limits,
+      deadline,
+      context,
+    );
   }
 
   const groups = groupByRepeatCount(solution);
   const patterns: Pattern[] = [];
-  let remainingCount = [...groups.values()].reduce((sum, group) => sum + group.length, 0);
+  let remainingCount = sumBy([...groups.values()], (group) => group.length);
   for (const [repeatCount, group] of groups) {
     const groupDeadline = meter.splitDeadline(deadline, group.length / remainingCount);
     const subproblem = yield* restrictToPatterns(problem, group, meter);
-    for (const pattern of yield* anneal(subproblem, group, objective, limits, groupDeadline, context)) {
+    for (const pattern of yield* annealPatterns(subproblem, group, objective, limits, groupDeadline, context)) {
       for (let copy = 0; copy < repeatCount; copy++) patterns.push(pattern);
     }
     remainingCount -= group.length;

@@ -1,7 +1,9 @@
+import { countPieces } from '@/model/collections';
+
 import type { GetPatternCost, Objective } from '../local-search/anneal';
 import { TIGHT_PACKING_MOVES } from '../local-search/feasibility-search';
 import type { MoveSettings } from '../local-search/ruin-recreate';
-import { type Problem, sumItemAreas, sumQuantities } from '../problem/problem';
+import { type Problem, sumItemAreas } from '../problem/problem';
 import { getGatheredValue, getOffcutSize, getReusableArea } from '../solution/score';
 import type { SolutionObjective } from './anneal-solution';
 import { createCutCost } from './cut-cost';
@@ -40,7 +42,7 @@ function createAreaObjective(
   endFraction: number,
   moves: MoveSettings,
 ): Objective {
-  const meanArea = sumItemAreas(items) / sumQuantities(items);
+  const meanArea = sumItemAreas(items) / countPieces(items);
   return {
     getCost,
     getPriorityCost: getZeroCost,

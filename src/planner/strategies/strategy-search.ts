@@ -1,15 +1,16 @@
+import { countPieces, sumBy } from '@/model/collections';
 import { STRATEGIES, type Strategy } from '@/model/enums';
 
 import { generateColumns } from '../column-generation/generate-columns';
 import { canSolveAsProgram, PatternProgram } from '../column-generation/pattern-program';
 import { roundProgram } from '../column-generation/round-program';
 import { packFirstFit } from '../first-fit';
-import { anneal } from '../local-search/anneal';
+import { annealPatterns } from '../local-search/anneal';
 import { packWithinLimits } from '../local-search/feasibility-search';
 import { fillLeftovers } from '../local-search/fill-leftovers';
 import { limitNewCount } from '../local-search/packing';
 import { getNewCountBound } from '../problem/lower-bound';
-import { countOffcutBins, type Problem, sumQuantities } from '../problem/problem';
+import { countOffcutBins, type Problem } from '../problem/problem';
 import { restrictToPlaced } from '../problem/subproblem';
 import type { Pattern } from '../solution/cut-tree';
 import { getEasierCutsAllowance } from '../solution/ranking';
@@ -78,7 +79,7 @@ export class StrategySearch {
     yield* pool.addPatterns(yield* packFirstFit(problem, 'x', meter));
     const { partCount } = this.getBestScore();
     if (partCount === 0) return;
-    if (partCount < sumQuantities(problem.items)) {
+    if (partCount < countPieces(problem.items)) {
       yield* this.maximizePlaced(meter.splitDeadline(deadline, SHORTAGE_SHARE));
     }
 
@@ -103,7 +104,7 @@ export class StrategySearch {
     const maxNewCount = this.getBestScore().newCount;
     let patterns = initial;
     while (meter.progress < deadline) {
-      const maxAreaCost = patterns.reduce((sum, { binIndex }) => sum + problem.bins[binIndex].areaCost, 0) - 1;
+      const maxAreaCost = sumBy(patterns, ({ binIndex }) => problem.bins[binIndex].areaCost) - 1;
       if (maxAreaCost < 0) break;
       patterns =
         (yield* packWithinLimits(problem, patterns, { maxNewCount, maxAreaCost }, deadline, context)) ?? patterns;
@@ -133,7 +134,7 @@ export class StrategySearch {
 
   /** Gathering waste can open a leftover that holds an unplaced part. */
   *placeInLeftovers(): Task {
-    if (this.getBestScore().partCount === sumQuantities(this.problem.items)) return;
+    if (this.getBestScore().partCount === countPieces(this.problem.items)) return;
     for (const solution of new Set(STRATEGIES.map((strategy) => this.pool.getBest(strategy)))) {
       const patterns = yield* fillLeftovers(this.problem, listPatterns(solution), this.context);
       if (patterns) yield* this.pool.addPatterns(patterns);
@@ -148,14 +149,15 @@ export class StrategySearch {
   private *maximizePlaced(deadline: number): Task {
     const { problem, context, pool } = this;
     const { meter } = context;
-    const limits = limitNewCount(sumQuantities(problem.bins.filter((bin) => bin.isNew)));
+    const limits = limitNewCount(countPieces(problem.bins.filter((bin) => bin.isNew)));
     const start = this.getBestPatterns();
     const mayAllFit = (yield* getNewCountBound(problem, meter)) <= limits.maxNewCount;
     const complete = mayAllFit
       ? yield* packWithinLimits(problem, start, limits, meter.splitDeadline(deadline, PLACE_ALL_SHARE), context)
       : null;
     yield* pool.addPatterns(
-      complete ?? (yield* anneal(problem, start, createMostPlacedObjective(problem), limits, deadline, context)),
+      complete ??
+        (yield* annealPatterns(problem, start, createMostPlacedObjective(problem), limits, deadline, context)),
     );
   }
 

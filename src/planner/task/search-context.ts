@@ -1,6 +1,6 @@
+import { countPieces, sumBy } from '@/model/collections';
 import { MAX_JOB_PIECE_COUNT } from '@/model/limits';
 
-import { sumQuantities } from '../problem/problem';
 import type { PlanningJob, PlanningOptions } from '../types';
 import { Random } from './random';
 import { WorkMeter } from './work-meter';
@@ -27,7 +27,7 @@ const SMALL_JOB_PIECE_COUNT = 45;
 const TINY_JOB_PIECE_COUNT = 8;
 
 function getDefaultWorkLimit({ parts, stock }: PlanningJob, pieceCount: number): number {
-  const fullWeightCount = parts.reduce((sum, part) => sum + Math.min(part.quantity, MAX_FULL_WEIGHT_QUANTITY), 0);
+  const fullWeightCount = sumBy(parts, (part) => Math.min(part.quantity, MAX_FULL_WEIGHT_QUANTITY));
   const partWeight = fullWeightCount + FURTHER_COPY_WEIGHT * (pieceCount - fullWeightCount);
   const smallJobWeight = Math.min(partWeight + Math.min(stock.length, 2 * partWeight), SMALL_JOB_PIECE_COUNT);
   const tinyJobFactor = Math.min(1, pieceCount / TINY_JOB_PIECE_COUNT);
@@ -37,7 +37,7 @@ function getDefaultWorkLimit({ parts, stock }: PlanningJob, pieceCount: number):
 
 /** Throws a RangeError where the job is too large to plan. */
 export function createSearchContext(job: PlanningJob, { effort = 1, timeLimitMs }: PlanningOptions): SearchContext {
-  const pieceCount = sumQuantities(job.parts);
+  const pieceCount = countPieces(job.parts);
   if (pieceCount > MAX_JOB_PIECE_COUNT) {
     throw new RangeError(`job.parts holds ${pieceCount} pieces; the maximum is ${MAX_JOB_PIECE_COUNT}`);
   }

@@ -1,10 +1,10 @@
 import { formatInteger } from '@/lib/text/phrases';
-import { compareStrings, groupBy } from '@/model/collections';
+import { compareStrings, countPieces, groupBy } from '@/model/collections';
 import { UserFacingError } from '@/model/errors';
 import { MAX_JOB_PIECE_COUNT } from '@/model/limits';
 import type { Material } from '@/model/material';
 import type { SnapshotStock } from '@/model/plan';
-import { countPieces, type Part, type Project } from '@/model/project';
+import type { Part, Project } from '@/model/project';
 import { canTakeTrim, IN_RACK_FILTER, isUsableStock, type StockItem } from '@/model/stock';
 import type { PlanningJob, StockShape } from '@/planner/types';
 
